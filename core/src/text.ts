@@ -1,0 +1,28 @@
+/** The zero of each script whose keyboards have digits of their own, Arabic to Malayalam. */
+const ZEROS = [0x660, 0x6f0, 0x966, 0x9e6, 0xa66, 0xae6, 0xb66, 0xbe6, 0xc66, 0xce6, 0xd66];
+
+/** Zero-width and direction marks: pasted text carries them, and no reader sees them. */
+const INVISIBLE = /[\u00ad\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g;
+
+/** Typed text as the app reads numbers from it: trimmed, with `੧੨` and `１２` as `12`. */
+export function withPlainDigits(typed: string): string {
+  return typed
+    .normalize('NFKC')
+    .replace(INVISIBLE, '')
+    .replace(/[\u0660-\u0d6f]/g, (character) => {
+      const code = character.charCodeAt(0);
+      const zero = ZEROS.find((start) => code >= start && code <= start + 9);
+      return zero === undefined ? character : String(code - zero);
+    })
+    .trim();
+}
+
+/** Two names that a reader would take for the same one have the same key. */
+export function nameKey(name: string): string {
+  // Going through upper case folds the letters that have two lower forms, such as ß and ς.
+  return withPlainDigits(name).toLowerCase().toUpperCase().toLowerCase().replace(/\s+/g, ' ');
+}
+
+export function counted(count: number, noun: string): string {
+  return `${count} ${noun}${count === 1 ? '' : 's'}`;
+}
