@@ -1,0 +1,85 @@
+import js from '@eslint/js';
+import imports from 'eslint-plugin-import';
+import reactHooks from 'eslint-plugin-react-hooks';
+import { defineConfig, globalIgnores } from 'eslint/config';
+import globals from 'globals';
+import typescript from 'typescript-eslint';
+
+const TESTS = ['**/*.test.{ts,tsx}', '**/testing/**', 'e2e/**'];
+
+/** Each folder may import those after it, and none before it. */
+const CHAINS = [
+  ['cli', 'routes', 'services', 'repositories', 'db'].map((layer) => `backend/src/${layer}`),
+  ['app', 'src/components', 'src/hooks', 'src/stores', 'src/api'].map((layer) => `mobile/${layer}`),
+  ['scripts', 'backend', 'tracking', 'core'],
+  ['scripts', 'mobile', 'core'],
+];
+
+const zones = [
+  ...CHAINS.flatMap((chain) =>
+    chain.slice(1).map((target, index) => ({
+      target,
+      from: chain.slice(0, index + 1),
+      message: `Imports run one way: ${chain.join(' → ')}.`,
+    })),
+  ),
+  {
+    target: 'backend/src/routes',
+    from: ['backend/src/repositories', 'backend/src/db'],
+    message: 'A route reaches the database through a service.',
+  },
+  { target: 'mobile', from: ['backend', 'tracking'], message: 'Share it through core.' },
+  { target: ['backend', 'tracking'], from: 'mobile', message: 'Share it through core.' },
+];
+
+function forbid(files, regex, message) {
+  const rule = ['error', { patterns: [{ regex, message, allowTypeImports: true }] }];
+  return { files, ignores: TESTS, rules: { '@typescript-eslint/no-restricted-imports': rule } };
+}
+
+export default defineConfig(
+  globalIgnores(['**/dist', '**/.expo', 'mobile/{android,ios}', 'mobile/expo-env.d.ts']),
+  js.configs.recommended,
+  typescript.configs.recommended,
+  {
+    languageOptions: { globals: globals.node },
+    rules: {
+      eqeqeq: ['error', 'smart'],
+      '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true }],
+    },
+  },
+  {
+    name: 'source',
+    files: ['**/*.{ts,tsx}'],
+    ignores: TESTS,
+    extends: [typescript.configs.recommendedTypeChecked],
+    languageOptions: {
+      parserOptions: { projectService: true, tsconfigRootDir: import.meta.dirname },
+    },
+    plugins: { import: imports },
+    settings: {
+      'import/resolver': { typescript: { project: `${import.meta.dirname}/mobile/tsconfig.json` } },
+    },
+    rules: {
+      '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true }],
+      '@typescript-eslint/switch-exhaustiveness-check': [
+        'error',
+        { considerDefaultExhaustiveForUnions: true },
+      ],
+      'import/no-restricted-paths': ['error', { basePath: import.meta.dirname, zones }],
+    },
+  },
+  forbid(['core/**'], '^(node:|p?react)', 'core has no I/O and no React.'),
+  forbid(['tracking/**'], '^(node:|zod)', "This would be sent to the customer's phone."),
+  forbid(['mobile/src/api/**'], '^react$', 'The API layer is plain TypeScript.'),
+  { files: ['mobile/**/*.{ts,tsx}'], extends: [reactHooks.configs.flat.recommended] },
+  {
+    name: 'tests and CommonJS configuration',
+    files: [...TESTS, 'mobile/**/*.js'],
+    languageOptions: { globals: globals.jest },
+    rules: {
+      '@typescript-eslint/no-explicit-any': 'off',
+      '@typescript-eslint/no-require-imports': 'off',
+    },
+  },
+);

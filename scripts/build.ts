@@ -1,0 +1,3 @@
+import { buildStale } from './build/build-stale';
+
+await buildStale(process.argv.slice(2));
