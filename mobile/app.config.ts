@@ -3,14 +3,52 @@ import type { ExpoConfig } from 'expo/config';
 
 import { version } from '../package.json';
 
+/** The stores take each identifier once, so whoever publishes the app sets their own. */
+const appId = process.env.KITCHEN_APP_ID || 'org.communitykitchen.orders';
+
 const config: ExpoConfig = {
   name: 'Kitchen Orders',
   slug: 'community-kitchen-orders',
   scheme: 'kitchenorders',
   version,
+  icon: './assets/icon.png',
   userInterfaceStyle: 'light',
+  ios: {
+    bundleIdentifier: appId,
+    supportsTablet: true,
+    config: { usesNonExemptEncryption: false },
+    infoPlist: {
+      NSLocalNetworkUsageDescription: "Used to reach your kitchen's server on this Wi-Fi.",
+    },
+  },
+  android: {
+    package: appId,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/adaptive-icon.png',
+      backgroundColor: '#C2410C',
+    },
+    // A sign-in and a half-made order belong to this device, not to its owner's cloud backup.
+    allowBackup: false,
+    // Expo's template and libraries ask for these. The app needs only the network.
+    blockedPermissions: [
+      'READ_EXTERNAL_STORAGE',
+      'WRITE_EXTERNAL_STORAGE',
+      'SYSTEM_ALERT_WINDOW',
+      'VIBRATE',
+      'USE_BIOMETRIC',
+      'USE_FINGERPRINT',
+    ].map((name) => `android.permission.${name}`),
+  },
   web: { output: 'single' },
-  plugins: ['expo-router'],
+  plugins: [
+    'expo-router',
+    ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
+    [
+      'expo-splash-screen',
+      { image: './assets/splash.png', imageWidth: 160, backgroundColor: '#FFFFFF' },
+    ],
+  ],
   experiments: {
     typedRoutes: true,
     // Set by the web build alone: on a phone it would be put in front of every asset and link.
