@@ -1,0 +1,17 @@
+import { Redirect, useLocalSearchParams } from 'expo-router';
+
+import { Entrance } from '@/components/entrance/entrance';
+import { FreshReads } from '@/components/frame/fresh-reads';
+import { useSignedInStaff } from '@/hooks/use-day';
+import { HOMES } from '@/lib/destinations';
+
+export default function EntranceRoute() {
+  const { setup_code } = useLocalSearchParams<{ setup_code?: string }>();
+  const staff = useSignedInStaff();
+  if (staff) return <Redirect href={HOMES[staff.role].href} />;
+  return (
+    <FreshReads>
+      <Entrance setupCode={setup_code} />
+    </FreshReads>
+  );
+}

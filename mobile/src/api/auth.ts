@@ -1,0 +1,21 @@
+import {
+  Kitchen,
+  SetupState,
+  SignedIn,
+  SignInNames,
+  type FirstRunRequest,
+  type SignInRequest,
+} from '@kitchen/core';
+import * as z from 'zod';
+
+import type { Client } from './client';
+
+export function authCalls({ get, post }: Client) {
+  return {
+    setupState: () => get('/setup', SetupState),
+    firstRun: (request: FirstRunRequest) => post('/setup', Kitchen, request),
+    names: () => get('/auth/names', SignInNames),
+    signIn: (request: SignInRequest) => post('/auth/signin', SignedIn, request),
+    signOut: () => post('/auth/signout', z.object({}), {}),
+  };
+}

@@ -1,0 +1,23 @@
+import {
+  Order,
+  type CancelOrderRequest,
+  type CollectRequest,
+  type PlaceOrderRequest,
+  type UndoRequest,
+  type UpdateOrderRequest,
+} from '@kitchen/core';
+
+import type { Client } from './client';
+
+export function orderCalls({ post, put }: Client) {
+  return {
+    place: (request: Required<PlaceOrderRequest>) => post('/orders', Order, request),
+    update: (id: string, request: UpdateOrderRequest) => put(`/orders/${id}`, Order, request),
+    cancel: (id: string, request: Required<CancelOrderRequest>) =>
+      post(`/orders/${id}/cancel`, Order, request),
+    collect: (id: string, stationId: string, request: Required<CollectRequest>) =>
+      post(`/orders/${id}/parts/${stationId}/collect`, Order, request),
+    undo: (id: string, stationId: string, request: Required<UndoRequest>) =>
+      post(`/orders/${id}/parts/${stationId}/undo`, Order, request),
+  };
+}

@@ -1,0 +1,52 @@
+import { useCallback } from 'react';
+import { StyleSheet } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import useSWR from 'swr';
+
+import { NoConnection } from '@/components/frame/no-connection';
+import { Loading } from '@/components/placard';
+import { useWake } from '@/hooks/use-wake';
+import { device } from '@/stores/this-device';
+
+import { FirstRun } from './first-run';
+import { SignIn } from './sign-in';
+
+/** Nobody is signed in, so no socket tells us of a volunteer who was just added. */
+const REFRESH_MS = 5_000;
+
+async function readDoor() {
+  const { kitchen_name, names } = await device.api.auth.names();
+  const needsCode = kitchen_name === null && (await device.api.auth.setupState()).needs_code;
+  return { kitchenName: kitchen_name, names, needsCode };
+}
+
+function Door({ setupCode }: { setupCode?: string }) {
+  const { data, error, isValidating, mutate } = useSWR<
+    Awaited<ReturnType<typeof readDoor>>,
+    unknown
+  >('door', readDoor, {
+    refreshInterval: REFRESH_MS,
+    onErrorRetry: (_error, _key, _config, retry) => void setTimeout(() => void retry(), REFRESH_MS),
+  });
+  const reload = useCallback(() => void mutate(), [mutate]);
+  useWake(reload, reload);
+
+  // First run stays up through a dropped connection, or what was typed would be lost.
+  if (data?.kitchenName === null) {
+    return <FirstRun needsCode={data.needsCode} linkCode={setupCode} onDone={reload} />;
+  }
+  if (error) return <NoConnection onRetry={reload} busy={isValidating} />;
+  if (!data) return <Loading what="Finding the kitchen" />;
+  return <SignIn kitchenName={data.kitchenName} names={data.names} onNoReply={reload} />;
+}
+
+/** First run on a new server, and Sign-in after that. */
+export function Entrance({ setupCode }: { setupCode?: string }) {
+  return (
+    <SafeAreaView role="main" style={styles.page}>
+      <Door setupCode={setupCode} />
+    </SafeAreaView>
+  );
+}
+
+const styles = StyleSheet.create({ page: { flex: 1 } });

@@ -1,0 +1,56 @@
+import { useFonts } from 'expo-font';
+import { hide, preventAutoHideAsync } from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, useState, type PropsWithChildren } from 'react';
+import { KeyboardAvoidingView, StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { PaperProvider } from 'react-native-paper';
+
+import { Icon } from '@/components/icon';
+import { useWake } from '@/hooks/use-wake';
+import { device } from '@/stores/this-device';
+import { fontFiles } from '@/theme/font-files';
+import type { IconName } from '@/theme/icon-names';
+import { paperTheme } from '@/theme/paper';
+import { colors } from '@/theme/tokens';
+
+import { Toasts } from './toasts';
+
+void preventAutoHideAsync();
+
+const paperSettings = {
+  icon: ({ name, color, size }: { name: string; color?: string; size: number }) => (
+    <Icon name={name as IconName} color={color} size={size} />
+  ),
+};
+
+/** What every screen needs around it. The splash stays until the fonts and the session are read. */
+export function AppRoot({ children }: PropsWithChildren) {
+  const [fontsLoaded, fontError] = useFonts(fontFiles);
+  const [started, setStarted] = useState(false);
+  const ready = started && (fontsLoaded || fontError !== null);
+
+  useEffect(() => {
+    void device.start().finally(() => setStarted(true));
+    return device.day.leave;
+  }, []);
+  useEffect(() => {
+    if (ready) hide();
+  }, [ready]);
+  useWake(device.day.refresh, device.day.networkLost);
+
+  return (
+    <GestureHandlerRootView style={styles.page}>
+      <StatusBar style="dark" />
+      <Toasts>
+        <PaperProvider theme={paperTheme} settings={paperSettings}>
+          <KeyboardAvoidingView behavior="padding" style={styles.page}>
+            {ready && children}
+          </KeyboardAvoidingView>
+        </PaperProvider>
+      </Toasts>
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({ page: { flex: 1, backgroundColor: colors.page } });

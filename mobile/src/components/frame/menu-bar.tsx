@@ -1,0 +1,163 @@
+import { mayActAs, Role, ROLE_WORDS } from '@kitchen/core';
+import { router, usePathname } from 'expo-router';
+import { memo, useState, type ComponentProps, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Confirm } from '@/components/confirm';
+import { Icon } from '@/components/icon';
+import { Tappable } from '@/components/tappable';
+import { Text } from '@/components/text';
+import { useConnection } from '@/hooks/use-day';
+import { HOMES } from '@/lib/destinations';
+import type { SignedInStaff } from '@/stores/session';
+import { device } from '@/stores/this-device';
+import { colors, corners, heights, shadows, space, widths } from '@/theme/tokens';
+
+const CONNECTION_WORDS = { live: 'Live', updating: 'Updating', offline: 'Offline' };
+
+interface Placed {
+  rail: boolean;
+}
+
+interface EntryProps extends Placed, Omit<ComponentProps<typeof Tappable>, 'children'> {
+  label: string;
+  mark: ReactNode;
+  selected?: boolean;
+}
+
+function Entry({ rail, label, mark, selected, ...rest }: EntryProps) {
+  return (
+    <Tappable
+      aria-label={label}
+      rippleColor={colors.onDarkEdge}
+      style={[
+        styles.entry,
+        rail ? styles.railEntry : styles.dockEntry,
+        selected && styles.selected,
+      ]}
+      {...rest}
+    >
+      <View style={styles.mark}>{mark}</View>
+      <Text
+        kind="caption"
+        color={selected ? colors.menuBar.selected : colors.menuBar.idle}
+        numberOfLines={1}
+        maxFontSizeMultiplier={rail ? 1.3 : 1}
+      >
+        {label}
+      </Text>
+    </Tappable>
+  );
+}
+
+const Tab = memo(function Tab({
+  rail,
+  role,
+  selected,
+}: Placed & { role: Role; selected: boolean }) {
+  const { href, icon, selectedIcon } = HOMES[role];
+  const color = selected ? colors.menuBar.selected : colors.menuBar.idle;
+  return (
+    <Entry
+      rail={rail}
+      role="tab"
+      aria-selected={selected}
+      selected={selected}
+      label={ROLE_WORDS[role]}
+      mark={<Icon name={selected ? selectedIcon : icon} color={color} />}
+      onPress={() => (selected ? router.dismissTo(href) : router.replace(href))}
+    />
+  );
+});
+
+function Tabs({ rail, roles }: Placed & { roles: Role[] }) {
+  const pathname = usePathname();
+  return (
+    <View role="tablist" style={rail ? styles.railTabs : [styles.dockTabs, { flex: roles.length }]}>
+      {roles.map((role) => (
+        <Tab key={role} rail={rail} role={role} selected={pathname.startsWith(HOMES[role].href)} />
+      ))}
+    </View>
+  );
+}
+
+function ConnectionDot({ rail }: Placed) {
+  const connection = useConnection();
+  const label = CONNECTION_WORDS[connection];
+  return (
+    <Entry
+      rail={rail}
+      label={label}
+      aria-label={`${label}. Refresh now`}
+      testID="connection"
+      mark={<View style={[styles.dot, { backgroundColor: colors.dot[connection] }]} />}
+      onPress={device.day.refresh}
+    />
+  );
+}
+
+function SignOut({ rail, name }: Placed & { name: string }) {
+  const [asking, setAsking] = useState(false);
+  return (
+    <>
+      <Entry
+        rail={rail}
+        label="Sign out"
+        mark={<Icon name="log-out-outline" color={colors.menuBar.idle} />}
+        onPress={() => setAsking(true)}
+      />
+      {asking && (
+        <Confirm
+          title={`Sign out ${name}?`}
+          detail="An order that you have not submitted will be cleared from this device."
+          yes={{ label: 'Sign out', look: 'main', onPress: () => device.signOut() }}
+          no="Stay signed in"
+          onDismiss={() => setAsking(false)}
+        />
+      )}
+    </>
+  );
+}
+
+/** A rail on tablets and a dock on phones, with the same entries. */
+export const MenuBar = memo(function MenuBar({ rail, staff }: Placed & { staff: SignedInStaff }) {
+  return (
+    <View role="navigation" style={rail ? styles.rail : styles.dock}>
+      <Tabs rail={rail} roles={Role.options.filter((role) => mayActAs(staff.role, role))} />
+      <ConnectionDot rail={rail} />
+      <SignOut rail={rail} name={staff.name} />
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  rail: {
+    width: widths.rail,
+    paddingHorizontal: space[8],
+    paddingVertical: space[12],
+    backgroundColor: colors.menuBar.fill,
+  },
+  railTabs: { flex: 1, gap: space[4] },
+  railEntry: { height: 64, flexShrink: 1 },
+  dock: {
+    flexDirection: 'row',
+    marginHorizontal: space[8],
+    marginBottom: space[8],
+    padding: space[4],
+    borderRadius: corners.round,
+    backgroundColor: colors.menuBar.fill,
+    boxShadow: shadows.raised,
+  },
+  dockTabs: { flexDirection: 'row' },
+  dockEntry: { flex: 1, minHeight: heights.control + space[8], borderRadius: corners.round },
+  entry: { alignItems: 'center', justifyContent: 'center' },
+  selected: { backgroundColor: colors.menuBar.selectedFill },
+  mark: { height: space[24], justifyContent: 'center' },
+  dot: {
+    width: 14,
+    height: 14,
+    borderRadius: corners.round,
+    borderWidth: 2,
+    borderColor: colors.onDark,
+  },
+});

@@ -1,0 +1,18 @@
+import { mayActAs, type Role } from '@kitchen/core';
+import { Redirect, Stack } from 'expo-router';
+
+import { useSignedInStaff } from '@/hooks/use-day';
+import { colors } from '@/theme/tokens';
+
+const screenOptions = {
+  headerShown: false,
+  animation: 'none',
+  contentStyle: { backgroundColor: colors.page },
+} as const;
+
+/** One role's stack of screens. Anyone else is sent to their own home. */
+export function RoleScreens({ role }: { role: Role }) {
+  const staff = useSignedInStaff();
+  if (staff && !mayActAs(staff.role, role)) return <Redirect href="/" />;
+  return <Stack screenOptions={screenOptions} />;
+}

@@ -1,0 +1,44 @@
+import { formatAmount, type Snapshot } from '@kitchen/core';
+import { useStore } from 'zustand';
+
+import { device } from '@/stores/this-device';
+
+/** What a signed-in screen reads for the instant between a sign-out and its own removal. */
+const CLEARED: Snapshot = {
+  seq: 0,
+  now: '',
+  public_url: '',
+  kitchen: { id: '', name: '', currency: 'XXX', time_zone: 'UTC' },
+  stations: [],
+  day: null,
+  items: [],
+  orders: [],
+  totals: { orders: 0, paid_cents: 0, owed_cents: 0 },
+};
+
+export function currentSnapshot(): Snapshot {
+  return device.day.store.getState().snapshot ?? CLEARED;
+}
+
+/** Redraws only when the selected value changes. Wrap a selector that builds one in `useShallow`. */
+export function useDay<Selected>(select: (snapshot: Snapshot) => Selected): Selected {
+  return useStore(device.day.store, ({ snapshot }) => select(snapshot ?? CLEARED));
+}
+
+export function useConnection() {
+  return useStore(device.day.store, ({ connection }) => connection);
+}
+
+export function useIsLive(): boolean {
+  return useStore(device.day.store, ({ connection }) => connection === 'live');
+}
+
+export function useSignedInStaff() {
+  return useStore(device.session, ({ staff }) => staff);
+}
+
+/** Formats minor units in the kitchen's currency. */
+export function useAmount(): (cents: number) => string {
+  const currency = useDay(({ kitchen }) => kitchen.currency);
+  return (cents) => formatAmount(cents, currency);
+}

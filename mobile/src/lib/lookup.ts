@@ -1,0 +1,31 @@
+import type { Order, Snapshot } from '@kitchen/core';
+
+const indexes = new WeakMap<object, Map<string, unknown>>();
+
+/** Finds by id in a list that is never changed in place. Each list is indexed once. */
+export function byId<Row extends { id: string }>(
+  rows: readonly Row[],
+  id: string,
+): Row | undefined {
+  const index = indexes.get(rows) ?? new Map(rows.map((row) => [row.id, row]));
+  indexes.set(rows, index);
+  return index.get(id) as Row | undefined;
+}
+
+/** Orders change too often to index, and the one that is wanted is nearly always recent. */
+export function orderById({ orders }: Snapshot, id: string | null | undefined): Order | undefined {
+  return id ? orders.findLast((order) => order.id === id) : undefined;
+}
+
+export function itemName({ items }: Snapshot, id: string): string {
+  return byId(items, id)?.name ?? '';
+}
+
+export function stationName({ stations }: Snapshot, id: string): string {
+  return byId(stations, id)?.name ?? '';
+}
+
+/** `4 Roti · 1 Kheer` */
+export function linesInWords(snapshot: Snapshot, lines: Order['lines']): string {
+  return lines.map((line) => `${line.qty} ${itemName(snapshot, line.day_item_id)}`).join(' · ');
+}

@@ -1,0 +1,114 @@
+import {
+  LIMITS,
+  shortageWords,
+  type AskedLine,
+  type DayItem,
+  type Order,
+  type Payment,
+  type Shortage,
+} from '@kitchen/core';
+import type { StoreApi } from 'zustand/vanilla';
+
+import { refusalIn } from '@/api/client';
+import {
+  available,
+  contentsOf,
+  labelProblem,
+  LINE_LIMIT_WORDS,
+  lineProblem,
+  qtyOf,
+  readQty,
+  type Cart,
+  type CartLine,
+  type Contents,
+} from '@/lib/cart';
+
+export interface CartState extends Cart {
+  /** The plates that the order being edited already has. None for a new order. */
+  held: AskedLine[];
+  /** The cart can't change while it is on its way. */
+  sending: boolean;
+}
+
+export type CartStore = Pick<StoreApi<CartState>, 'getState' | 'getInitialState' | 'subscribe'> & {
+  setState: (change: Partial<CartState>) => unknown;
+};
+
+/** The cart holds something that can't be sent. */
+export class CartProblem extends Error {}
+
+/** What the cart view does, the same for a new order and an edited one. */
+export function cartControls(store: CartStore) {
+  function change(next: Partial<Cart>) {
+    if (!store.getState().sending) store.setState(next);
+  }
+
+  function putLine(line: CartLine) {
+    const { lines } = store.getState();
+    const at = lines.findIndex(({ day_item_id }) => day_item_id === line.day_item_id);
+    change({ lines: at < 0 ? [...lines, line] : lines.map((held, i) => (i === at ? line : held)) });
+  }
+
+  const qtyNow = (itemId: string) => qtyOf(store.getState().lines, itemId);
+
+  function clamp(shortages: Shortage[]) {
+    const { lines, held } = store.getState();
+    store.setState({
+      lines: lines.map((line) => {
+        const { day_item_id } = line;
+        const short = shortages.find((shortage) => shortage.day_item_id === day_item_id);
+        if (!short) return line;
+        return { day_item_id, qty: Math.min(line.qty, short.left + qtyOf(held, day_item_id)) };
+      }),
+    });
+  }
+
+  return {
+    store,
+
+    /** Adds one plate, or answers why not. */
+    addOne(item: DayItem): string | null {
+      const qty = qtyNow(item.id) + 1;
+      const most = available(item, store.getState().held);
+      if (qty > LIMITS.qtyPerLine) return LINE_LIMIT_WORDS;
+      if (qty > most)
+        return shortageWords([{ name: item.name, left: item.sold_out ? 0 : item.left }]);
+      putLine({ day_item_id: item.id, qty });
+      return null;
+    },
+
+    removeOne(itemId: string) {
+      putLine({ day_item_id: itemId, qty: Math.max(0, qtyNow(itemId) - 1) });
+    },
+
+    typeQty(itemId: string, typed: string) {
+      putLine({ day_item_id: itemId, qty: readQty(typed).qty ?? qtyNow(itemId), typed });
+    },
+
+    setPayment: (payment: Payment) => change({ payment }),
+    setLabel: (label: string) => change({ label }),
+
+    /** Throws a CartProblem, so that a half-typed quantity is never sent as the one before it. */
+    checkedContents(): Contents {
+      const cart = store.getState();
+      const inQty = cart.lines.map(lineProblem).find(Boolean);
+      if (inQty) throw new CartProblem(`Check the quantities. ${inQty}`);
+      const inLabel = labelProblem(cart.label);
+      if (inLabel) throw new CartProblem(`Check the name or label. ${inLabel}`);
+      return contentsOf(cart);
+    },
+
+    /** After a shortage the cart comes down to what is left. */
+    async clamping(call: Promise<Order>): Promise<Order> {
+      try {
+        return await call;
+      } catch (error) {
+        const shortages = refusalIn(error)?.shortages;
+        if (shortages) clamp(shortages);
+        throw error;
+      }
+    },
+  };
+}
+
+export type CartControls = ReturnType<typeof cartControls>;

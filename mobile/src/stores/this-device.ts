@@ -1,0 +1,18 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { getRandomValues } from 'expo-crypto';
+import { Platform } from 'react-native';
+import { v4 as uuid } from 'uuid';
+
+import { serverUrl } from '@/lib/server-url';
+import { secrets } from '@/storage/secrets';
+
+import { createDevice } from './device';
+
+export const device = createDevice({
+  serverUrl,
+  deviceLabel: Platform.OS,
+  secrets,
+  storage: AsyncStorage,
+  // Browsers withhold randomUUID on plain HTTP, which is how a kitchen's LAN serves the app.
+  newId: () => uuid({ random: getRandomValues(new Uint8Array(16)) }),
+});

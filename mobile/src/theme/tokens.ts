@@ -1,0 +1,70 @@
+import { Platform, type TextStyle } from 'react-native';
+
+export const colors = {
+  page: '#FFFFFF',
+  softFill: '#FFF4E8',
+  strongFill: '#FFEDD5',
+  heading: '#21130C',
+  body: '#3F2A20',
+  secondary: '#6B4636',
+  onDark: '#FFFFFF',
+  onDarkEdge: 'rgba(255, 255, 255, 0.45)',
+  action: '#C2410C',
+  actionText: '#AC3A0B',
+  pressed: 'rgba(194, 65, 12, 0.2)',
+  panelEdge: '#FED7AA',
+  cardEdge: '#E4D8CD',
+  hairline: '#EFE7DF',
+  controlEdge: '#B96E3F',
+  dark: '#2B1A12',
+  scrim: 'rgba(33, 19, 12, 0.45)',
+  qr: '#000000',
+  menuBar: { fill: '#9A3412', idle: '#FED7AA', selectedFill: '#FFEDD5', selected: '#7C2D12' },
+  dot: { live: '#34D399', updating: '#FBBF24', offline: '#21130C' },
+  cardHeader: { fresh: '#2B1A12', waiting: '#B45309', late: '#B91C1C', served: '#64748B' },
+} as const;
+
+/** Statuses. Orange is the brand, and never one of them. */
+export const tones = {
+  good: { ink: '#047857', fill: '#ECFDF5' },
+  warning: { ink: '#92400E', fill: '#FEF3C7' },
+  bad: { ink: '#B91C1C', fill: '#FEF2F2' },
+  notice: { ink: '#0369A1', fill: '#E0F2FE' },
+  inactive: { ink: '#475569', fill: '#F1F5F9' },
+} as const;
+export type Tone = keyof typeof tones;
+
+export const space = { 4: 4, 8: 8, 12: 12, 16: 16, 20: 20, 24: 24, 32: 32 } as const;
+export const corners = { control: 12, card: 22, round: 999 } as const;
+export const heights = { control: 44, mainAction: 56 } as const;
+export const widths = { railFrom: 768, twoPanesFrom: 900, rail: 92, form: 560 } as const;
+export const shadows = { raised: '0 2px 8px rgba(33, 19, 12, 0.14)' } as const;
+export const MOTION_MS = 160;
+
+// Phones fall back to the system's font for other scripts by themselves. A browser must be told.
+const family = (name: string) => (Platform.OS === 'web' ? `${name}, system-ui, sans-serif` : name);
+
+export const fonts = {
+  regular: family('Kanit_400Regular'),
+  semibold: family('Kanit_600SemiBold'),
+  bold: family('Kanit_700Bold'),
+};
+
+/** Lines are tall, as Gurmukhi and Devanagari need. Digits alone can sit closer. */
+function lettering(fontFamily: string, fontSize: number, leading = 1.5) {
+  return { fontFamily, fontSize, lineHeight: Math.round(fontSize * leading) } satisfies TextStyle;
+}
+
+export const letterings = {
+  orderNumber: lettering(fonts.bold, 88, 1.1),
+  figure: lettering(fonts.bold, 30, 1.25),
+  title: lettering(fonts.semibold, 22),
+  large: lettering(fonts.semibold, 18),
+  largeBody: lettering(fonts.regular, 18),
+  strong: lettering(fonts.semibold, 16),
+  body: lettering(fonts.regular, 16),
+  smallStrong: lettering(fonts.semibold, 14),
+  small: lettering(fonts.regular, 14),
+  caption: lettering(fonts.semibold, 12),
+};
+export type Lettering = keyof typeof letterings;
