@@ -36,6 +36,7 @@ const config: ExpoConfig = {
       'WRITE_EXTERNAL_STORAGE',
       'SYSTEM_ALERT_WINDOW',
       'VIBRATE',
+      'ACCESS_WIFI_STATE',
       'USE_BIOMETRIC',
       'USE_FINGERPRINT',
     ].map((name) => `android.permission.${name}`),

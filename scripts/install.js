@@ -16,7 +16,7 @@ if (lastLock !== lock || lastRuntime !== runtime) {
   console.log('Installing dependencies (the first time takes a few minutes)…');
   // `npm ci` starts from nothing, which is slow; `npm install` adds what the lock file has gained.
   const whole = existsSync('node_modules/.package-lock.json') && lastRuntime === runtime;
-  const command = `npm ${whole ? 'install --no-save' : 'ci'} --include=dev --no-audit --no-fund`;
+  const command = `npm ${whole ? 'install --no-save' : 'ci'} --no-audit --no-fund`;
   const { status } = spawnSync(`${command} --loglevel=error`, { shell: true, stdio: 'inherit' });
   if (status !== 0) process.exit(status ?? 1);
   writeFileSync(STAMP, `${lock} ${runtime}`);
