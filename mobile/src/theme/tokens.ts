@@ -56,6 +56,7 @@ function lettering(fontFamily: string, fontSize: number, leading = 1.5) {
 }
 
 export const letterings = {
+  orderNumberWide: lettering(fonts.bold, 160, 1.1),
   orderNumber: lettering(fonts.bold, 88, 1.1),
   figure: lettering(fonts.bold, 30, 1.25),
   title: lettering(fonts.semibold, 22),

@@ -27,16 +27,28 @@ function Banner({ state }: { state: keyof typeof BANNERS }) {
   );
 }
 
+interface StatusLineProps {
+  children?: ReactNode;
+  centered?: boolean;
+  noBanner?: boolean;
+}
+
 /** The line under a title. The offline banner takes its place, so nothing below it moves. */
-export function StatusLine({ children }: { children?: ReactNode }) {
+export function StatusLine({ children, centered, noBanner }: StatusLineProps) {
   const connection = useConnection();
   const { gutter } = useLayout();
   return (
     <View style={[styles.statusLine, { paddingHorizontal: gutter }]}>
-      <Text kind="small" color={colors.secondary} numberOfLines={1} maxFontSizeMultiplier={1.2}>
+      <Text
+        kind="small"
+        color={colors.secondary}
+        centered={centered}
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.2}
+      >
         {children}
       </Text>
-      {connection !== 'live' && <Banner state={connection} />}
+      {connection !== 'live' && !noBanner && <Banner state={connection} />}
     </View>
   );
 }
@@ -48,6 +60,8 @@ export interface ScreenProps {
   /** Where the back arrow leads, or what it does. */
   back?: Href | (() => void);
   actions?: ReactNode;
+  /** A second pane leaves the banner to the first. */
+  besideAnother?: boolean;
   children: ReactNode;
 }
 
@@ -57,6 +71,7 @@ export function Screen({
   summary,
   back,
   actions,
+  besideAnother,
   children,
 }: ScreenProps) {
   const { gutter } = useLayout();
@@ -86,7 +101,7 @@ export function Screen({
         </Text>
         {actions}
       </View>
-      <StatusLine>{summary}</StatusLine>
+      <StatusLine noBanner={besideAnother}>{summary}</StatusLine>
       {children}
     </View>
   );

@@ -1,0 +1,10 @@
+import { EditScreen } from '@/components/counter/edit-screen';
+import { NeedsOpenDay } from '@/components/frame/needs-open-day';
+
+export default function EditRoute() {
+  return (
+    <NeedsOpenDay title="Counter">
+      <EditScreen />
+    </NeedsOpenDay>
+  );
+}

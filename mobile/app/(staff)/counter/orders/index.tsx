@@ -1,0 +1,10 @@
+import { OrdersScreen } from '@/components/counter/orders-screen';
+import { NeedsOpenDay } from '@/components/frame/needs-open-day';
+
+export default function OrdersRoute() {
+  return (
+    <NeedsOpenDay title="Orders">
+      <OrdersScreen />
+    </NeedsOpenDay>
+  );
+}

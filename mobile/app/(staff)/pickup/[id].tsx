@@ -1,0 +1,13 @@
+import { useLocalSearchParams } from 'expo-router';
+
+import { HandOverDetail } from '@/components/pickup/hand-over-detail';
+import { NeedsOpenDay } from '@/components/frame/needs-open-day';
+
+export default function HandOverRoute() {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  return (
+    <NeedsOpenDay title="Pickup">
+      <HandOverDetail orderId={id} back="/pickup" />
+    </NeedsOpenDay>
+  );
+}

@@ -1,0 +1,122 @@
+import { counted, type Order, type Station } from '@kitchen/core';
+import { useCallback, useMemo } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
+import { RefreshControl, ScrollView } from 'react-native-gesture-handler';
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/shallow';
+
+import { Button } from '@/components/button';
+import { Screen } from '@/components/frame/screen';
+import { List, rowId } from '@/components/list';
+import { Note } from '@/components/note';
+import { Placard } from '@/components/placard';
+import { useConnection, useDay } from '@/hooks/use-day';
+import { useKeepAwake } from '@/hooks/use-keep-awake';
+import { useLayout } from '@/hooks/use-layout';
+import { useWithdrawals } from '@/hooks/use-withdrawals';
+import { boardOrders, isToServe } from '@/lib/board';
+import { device } from '@/stores/this-device';
+import { space } from '@/theme/tokens';
+
+import { BoardCard } from './board-card';
+import { ToServe } from './to-serve';
+
+const NARROWEST_CARD = 250;
+
+function Withdrawals({ stationId }: { stationId: string }) {
+  const notices = useWithdrawals(stationId);
+  if (notices.length === 0) return null;
+  return (
+    <View style={styles.notices}>
+      {notices.map(({ key, words }) => (
+        <Note key={key} tone="bad" style={styles.notice}>
+          {words}
+        </Note>
+      ))}
+    </View>
+  );
+}
+
+function Cards({ orders, stationId }: { orders: Order[]; stationId: string }) {
+  const { gutter, screenWidth, fontScale } = useLayout();
+  const updating = useConnection() === 'updating';
+  const renderItem = useCallback(
+    ({ item }: { item: Order }) => <BoardCard order={item} stationId={stationId} />,
+    [stationId],
+  );
+  const edge = gutter - space[4];
+  // A browser has no pull to refresh inside a page. Tapping the connection dot does the same.
+  const pull = Platform.OS !== 'web' && {
+    renderScrollComponent: ScrollView,
+    refreshControl: <RefreshControl refreshing={updating} onRefresh={device.day.refresh} />,
+  };
+  return (
+    <List
+      {...pull}
+      tabIndex={0}
+      data={orders}
+      keyExtractor={rowId}
+      renderItem={renderItem}
+      numColumns={Math.max(1, Math.floor((screenWidth - 2 * edge) / (NARROWEST_CARD * fontScale)))}
+      contentContainerStyle={{ paddingHorizontal: edge }}
+      ListEmptyComponent={
+        <Placard
+          icon="checkmark-done-outline"
+          title="All caught up"
+          detail="New orders for this station appear here by themselves."
+        />
+      }
+    />
+  );
+}
+
+export function Board({ station }: { station: Station }) {
+  useKeepAwake();
+  const { rail, gutter } = useLayout();
+  const hideServed = useStore(device.board, (choices) => choices.hideServed);
+  const open = useDay(useShallow(({ orders }) => boardOrders(orders, station.id)));
+  const shown = useMemo(
+    () => (hideServed ? open.filter((order) => isToServe(order, station.id)) : open),
+    [open, hideServed, station.id],
+  );
+
+  const buttons = (
+    <View style={styles.buttons}>
+      <Button
+        look={hideServed ? 'selected' : 'outline'}
+        label={hideServed ? 'Show served' : 'Hide served'}
+        onPress={() => device.board.setState({ hideServed: !hideServed })}
+        style={!rail && styles.half}
+      />
+      <Button
+        label="Change station"
+        onPress={() => device.board.setState({ stationId: null })}
+        style={!rail && styles.half}
+      />
+    </View>
+  );
+  const rest = hideServed ? ` · ${open.length - shown.length} served hidden` : ', oldest first';
+
+  return (
+    <Screen
+      title={station.name}
+      summary={counted(open.length, 'open order') + rest}
+      actions={rail && buttons}
+    >
+      <View style={[styles.above, { paddingHorizontal: gutter }]}>
+        {!rail && buttons}
+        <ToServe orders={open} stationId={station.id} />
+        <Withdrawals stationId={station.id} />
+      </View>
+      <Cards orders={shown} stationId={station.id} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  above: { gap: space[8], paddingBottom: space[12] },
+  buttons: { flexDirection: 'row', gap: space[8] },
+  half: { flex: 1 },
+  notices: { flexDirection: 'row', flexWrap: 'wrap', gap: space[4] },
+  notice: { flexShrink: 1, borderWidth: 1 },
+});

@@ -1,0 +1,108 @@
+import { sellable } from '@kitchen/core';
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { IconButton } from '@/components/button';
+import { Field, Problem } from '@/components/field';
+import { Text } from '@/components/text';
+import { useCart } from '@/hooks/use-cart';
+import { useAmount, useDay } from '@/hooks/use-day';
+import { available, labelProblem, lineProblem, type CartLine } from '@/lib/cart';
+import { byId } from '@/lib/lookup';
+import type { CartControls } from '@/stores/cart';
+import { tell } from '@/stores/toast';
+import { colors, heights, letterings, space, tones } from '@/theme/tokens';
+
+const LineRow = memo(function LineRow({ cart, line }: { cart: CartControls; line: CartLine }) {
+  const item = useDay(({ items }) => byId(items, line.day_item_id));
+  const held = useCart(cart, (state) => state.held);
+  const amount = useAmount();
+  if (!item) return null;
+
+  const problem = lineProblem(line);
+  const short = line.qty > available(item, held);
+  const add = () => {
+    const whyNot = cart.addOne(item);
+    if (whyNot) tell('warning', whyNot);
+  };
+
+  return (
+    <View style={styles.line}>
+      <View style={styles.controls}>
+        <View style={styles.words}>
+          <Text
+            kind="strong"
+            struck={line.qty === 0}
+            color={line.qty === 0 ? colors.secondary : colors.heading}
+          >
+            {item.name}
+          </Text>
+          <Text kind="small" color={short ? tones.bad.ink : colors.secondary}>
+            {item.price_cents === 0 ? 'Free' : amount(item.price_cents * line.qty)}
+            {short && ` · ${sellable(item)} in stock`}
+          </Text>
+        </View>
+        <IconButton
+          outlined
+          icon="remove"
+          spoken={`One less ${item.name}`}
+          disabled={line.qty === 0}
+          onPress={() => cart.removeOne(item.id)}
+        />
+        <Field
+          bare
+          label={`Quantity of ${item.name}`}
+          placeholder=""
+          inputMode="numeric"
+          selectTextOnFocus
+          value={line.typed ?? String(line.qty)}
+          onChangeText={(typed) => cart.typeQty(item.id, typed)}
+          style={styles.qty}
+          contentStyle={styles.qtyText}
+        />
+        <IconButton outlined icon="add" spoken={`One more ${item.name}`} onPress={add} />
+      </View>
+      {/* An empty field is on its way to a new number, and Submit says so if it stays empty. */}
+      {problem !== undefined && line.typed !== '' && <Problem>{problem}</Problem>}
+    </View>
+  );
+});
+
+export function CartLines({ cart }: { cart: CartControls }) {
+  const lines = useCart(cart, (state) => state.lines);
+  if (lines.length === 0) {
+    return (
+      <Text color={colors.secondary} style={styles.empty}>
+        Tap an item to add it.
+      </Text>
+    );
+  }
+  return lines.map((line) => <LineRow key={line.day_item_id} cart={cart} line={line} />);
+}
+
+export function LabelField({ cart }: { cart: CartControls }) {
+  const label = useCart(cart, (state) => state.label);
+  return (
+    <Field
+      bare
+      label="Name or label (optional)"
+      autoCapitalize="words"
+      value={label}
+      onChangeText={cart.setLabel}
+      problem={labelProblem(label)}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { paddingVertical: space[8], borderBottomWidth: 1, borderColor: colors.hairline },
+  controls: { flexDirection: 'row', alignItems: 'center', gap: space[4] },
+  words: { flex: 1, marginRight: space[4] },
+  qty: { width: heights.control + space[8], height: heights.control, textAlign: 'center' },
+  qtyText: {
+    fontFamily: letterings.large.fontFamily,
+    fontSize: letterings.large.fontSize,
+    paddingHorizontal: 0,
+  },
+  empty: { paddingVertical: space[12] },
+});

@@ -1,0 +1,83 @@
+import { useEffect, useMemo, useState, type ReactNode } from 'react';
+import { Animated, BackHandler, Platform, Pressable, StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+
+import { useMotionMs } from '@/hooks/use-motion-ms';
+import { colors, corners, space } from '@/theme/tokens';
+
+const RISE = 48;
+const CLOSING_DRAG = 60;
+const useNativeDriver = Platform.OS !== 'web';
+
+interface Props {
+  /** The part that can be dragged. The lines below it scroll. */
+  top: ReactNode;
+  children: ReactNode;
+  onClose: () => void;
+}
+
+/** Rises over the grid on a phone, and leaves the total and Submit in reach below it. */
+export function CartSheet({ top, children, onClose }: Props) {
+  const duration = useMotionMs();
+  const [drop] = useState(() => new Animated.Value(RISE));
+  const settle = useMemo(
+    () => () => Animated.timing(drop, { toValue: 0, duration, useNativeDriver }).start(),
+    [drop, duration],
+  );
+  useEffect(settle, [settle]);
+
+  useEffect(() => {
+    if (Platform.OS !== 'android') return;
+    const back = BackHandler.addEventListener('hardwareBackPress', () => (onClose(), true));
+    return () => back.remove();
+  }, [onClose]);
+
+  const drag = useMemo(
+    () =>
+      Gesture.Pan()
+        .runOnJS(true)
+        .activeOffsetY([-space[8], space[8]])
+        .onUpdate(({ translationY }) => drop.setValue(Math.max(0, translationY)))
+        .onEnd(({ translationY }) => (translationY > CLOSING_DRAG ? onClose() : settle())),
+    [drop, onClose, settle],
+  );
+
+  return (
+    <View style={styles.over}>
+      <Pressable
+        role="button"
+        aria-label="Back to the items"
+        onPress={onClose}
+        style={styles.scrim}
+      />
+      <Animated.View style={[styles.sheet, { transform: [{ translateY: drop }] }]}>
+        <GestureDetector gesture={drag}>
+          <View testID="cart-handle" collapsable={false}>
+            <View style={styles.handle} />
+            {top}
+          </View>
+        </GestureDetector>
+        {children}
+      </Animated.View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  over: { ...StyleSheet.absoluteFill, justifyContent: 'flex-end', overflow: 'hidden' },
+  scrim: { ...StyleSheet.absoluteFill, backgroundColor: colors.scrim },
+  sheet: {
+    maxHeight: '100%',
+    borderTopLeftRadius: corners.card,
+    borderTopRightRadius: corners.card,
+    backgroundColor: colors.page,
+  },
+  handle: {
+    alignSelf: 'center',
+    width: 40,
+    height: space[4],
+    marginTop: space[8],
+    borderRadius: corners.round,
+    backgroundColor: colors.controlEdge,
+  },
+});

@@ -1,0 +1,128 @@
+import { useCallback, useState, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { Screen, type ScreenProps } from '@/components/frame/screen';
+import { TwoPanes } from '@/components/frame/two-panes';
+import { Text } from '@/components/text';
+import { useLayout } from '@/hooks/use-layout';
+import type { CartControls } from '@/stores/cart';
+import { colors, heights, space } from '@/theme/tokens';
+
+import { CartToggle, CartTotal, PaymentChoice, SendButton, type Sending } from './cart-foot';
+import { CartLines, LabelField } from './cart-lines';
+import { CartSheet } from './cart-sheet';
+import { ItemGrid } from './item-grid';
+
+const cartWidth = (screenWidth: number) =>
+  Math.min(420, Math.max(340, Math.round(screenWidth / 3)));
+
+interface Props extends Omit<ScreenProps, 'children'> {
+  cart: CartControls;
+  sending: Sending;
+  cartAction?: ReactNode;
+  /** Sits above the payment choice. */
+  note?: ReactNode;
+}
+
+type CartProps = Pick<Props, 'cart' | 'sending' | 'cartAction' | 'note'>;
+
+function CartHeading({ action }: { action: ReactNode }) {
+  return (
+    <View style={[styles.heading, styles.inset]}>
+      <Text kind="title" role="heading">
+        This order
+      </Text>
+      {action}
+    </View>
+  );
+}
+
+function CartPanel({ cart, sending, cartAction, note }: CartProps) {
+  return (
+    <View style={styles.panel}>
+      <CartHeading action={cartAction} />
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.inset}>
+        <CartLines cart={cart} />
+      </ScrollView>
+      <View style={[styles.foot, styles.inset]}>
+        <LabelField cart={cart} />
+        {note}
+        <PaymentChoice cart={cart} />
+        <CartTotal cart={cart} />
+        <SendButton cart={cart} sending={sending} />
+      </View>
+    </View>
+  );
+}
+
+function GridAboveBar({
+  cart,
+  sending,
+  cartAction,
+  note,
+  children,
+}: CartProps & { children: ReactNode }) {
+  const [open, setOpen] = useState(false);
+  const close = useCallback(() => setOpen(false), []);
+  const send = () => sending.send().then(close);
+  return (
+    <>
+      <View style={styles.fill}>
+        {children}
+        {open && (
+          <CartSheet top={<CartHeading action={cartAction} />} onClose={close}>
+            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.inset}>
+              <CartLines cart={cart} />
+              <View style={styles.foot}>
+                <LabelField cart={cart} />
+              </View>
+            </ScrollView>
+          </CartSheet>
+        )}
+      </View>
+      <View style={[styles.foot, styles.inset, styles.bar]}>
+        {note}
+        <PaymentChoice cart={cart} />
+        <View style={styles.pair}>
+          <View style={styles.fill}>
+            <CartToggle cart={cart} open={open} onPress={() => setOpen(!open)} />
+          </View>
+          <View style={styles.fill}>
+            <SendButton cart={cart} sending={{ ...sending, send }} />
+          </View>
+        </View>
+      </View>
+    </>
+  );
+}
+
+/** The grid of items with a cart: beside it on a tablet, and as a sheet on a phone. */
+export function CartView({ cart, sending, cartAction, note, ...screen }: Props) {
+  const { twoPanes, screenWidth } = useLayout();
+  const cartProps = { cart, sending, cartAction, note };
+  const grid = (
+    <ItemGrid cart={cart} width={screenWidth - (twoPanes ? cartWidth(screenWidth) : 0)} />
+  );
+  return (
+    <TwoPanes beside={<CartPanel {...cartProps} />} besideWidth={cartWidth}>
+      <Screen {...screen}>
+        {twoPanes ? grid : <GridAboveBar {...cartProps}>{grid}</GridAboveBar>}
+      </Screen>
+    </TwoPanes>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  inset: { paddingHorizontal: space[16] },
+  panel: { flex: 1, paddingVertical: space[8] },
+  heading: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    minHeight: heights.control + space[4],
+  },
+  foot: { gap: space[8], paddingVertical: space[8] },
+  bar: { borderTopWidth: 1, borderColor: colors.panelEdge },
+  pair: { flexDirection: 'row', gap: space[8] },
+});

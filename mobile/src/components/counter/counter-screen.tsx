@@ -1,0 +1,82 @@
+import { router, useIsFocused } from 'expo-router';
+import { useEffect } from 'react';
+import { useStore } from 'zustand';
+
+import { Button } from '@/components/button';
+import { useCart } from '@/hooks/use-cart';
+import { useDay } from '@/hooks/use-day';
+import { useLayout } from '@/hooks/use-layout';
+import { orderById } from '@/lib/lookup';
+import { device } from '@/stores/this-device';
+
+import { CartView } from './cart-view';
+import { DayTotals } from './day-totals';
+import { EarlierAttempt } from './earlier-attempt';
+import { showQr } from './placed-screen';
+
+const { draft } = device;
+const SUBMIT = { label: 'Submit', testID: 'submit-order', send: draft.submit };
+
+function LastQrButton() {
+  const { rail } = useLayout();
+  const lastOrderId = useStore(draft.store, (state) => state.lastOrderId);
+  const number = useDay((snapshot) => orderById(snapshot, lastOrderId)?.number);
+  if (!lastOrderId || number === undefined) return null;
+  return (
+    <Button
+      icon="qr-code-outline"
+      label={rail ? `Last: #${number}` : `#${number}`}
+      spoken={`Last QR: #${number}`}
+      testID="last-qr"
+      onPress={() => showQr(lastOrderId)}
+    />
+  );
+}
+
+function ClearButton() {
+  const empty = useCart(draft, ({ lines }) => lines.length === 0);
+  return empty ? null : (
+    <Button look="quiet" label="Clear" spoken="Clear the cart" onPress={draft.clear} />
+  );
+}
+
+/** An order can turn up at any time, by reply or by event. It waits until the Counter is in view. */
+function WhenAnOrderTurnsUp() {
+  const focused = useIsFocused();
+  const unseenId = useStore(draft.store, (state) => (state.lastUnseen ? state.lastOrderId : null));
+  const overtakenId = useStore(draft.store, (state) => (state.overtaken ? state.orderId : null));
+
+  useEffect(() => {
+    if (!focused || !unseenId) return;
+    draft.lastSeen();
+    showQr(unseenId);
+  }, [focused, unseenId]);
+
+  return focused && overtakenId ? <EarlierAttempt orderId={overtakenId} /> : null;
+}
+
+export function CounterScreen() {
+  const { rail } = useLayout();
+  return (
+    <>
+      <CartView
+        title="Counter"
+        summary={<DayTotals />}
+        actions={
+          <>
+            <LastQrButton />
+            <Button
+              label="Orders"
+              icon={rail ? 'receipt-outline' : undefined}
+              onPress={() => router.navigate('/counter/orders')}
+            />
+          </>
+        }
+        cart={draft}
+        cartAction={<ClearButton />}
+        sending={SUBMIT}
+      />
+      <WhenAnOrderTurnsUp />
+    </>
+  );
+}

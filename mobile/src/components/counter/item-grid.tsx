@@ -1,0 +1,49 @@
+import { memo, useCallback } from 'react';
+import { useShallow } from 'zustand/shallow';
+
+import { List } from '@/components/list';
+import { Placard } from '@/components/placard';
+import { useDay } from '@/hooks/use-day';
+import { useLayout } from '@/hooks/use-layout';
+import type { CartControls } from '@/stores/cart';
+import { space } from '@/theme/tokens';
+
+import { ItemTile } from './item-tile';
+
+const NARROWEST_TILE = 164;
+
+export const ItemGrid = memo(function ItemGrid({
+  cart,
+  width,
+}: {
+  cart: CartControls;
+  width: number;
+}) {
+  const { gutter, rail, fontScale } = useLayout();
+  // Each tile follows its own item, so a sale redraws those tiles and not the grid.
+  const itemIds = useDay(useShallow(({ items }) => items.map((item) => item.id)));
+  const renderItem = useCallback(
+    ({ item }: { item: string }) => <ItemTile itemId={item} cart={cart} roomy={rail} />,
+    [cart, rail],
+  );
+
+  if (itemIds.length === 0) {
+    return (
+      <Placard
+        icon="restaurant-outline"
+        title="Nothing on sale"
+        detail="An admin can add items to today in Admin."
+      />
+    );
+  }
+  const edge = gutter - space[4];
+  return (
+    <List
+      data={itemIds}
+      keyExtractor={String}
+      renderItem={renderItem}
+      numColumns={Math.max(2, Math.floor((width - 2 * edge) / (NARROWEST_TILE * fontScale)))}
+      contentContainerStyle={{ paddingHorizontal: edge, paddingBottom: space[8] }}
+    />
+  );
+});

@@ -1,0 +1,94 @@
+import { trackingLink } from '@kitchen/core';
+import { Redirect, router } from 'expo-router';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { Button } from '@/components/button';
+import { StatusLine } from '@/components/frame/screen';
+import { PaymentPill, StatusPill } from '@/components/pill';
+import { LinkQr } from '@/components/qr';
+import { Text } from '@/components/text';
+import { useDay } from '@/hooks/use-day';
+import { useLayout } from '@/hooks/use-layout';
+import { linesInWords, orderById } from '@/lib/lookup';
+import { colors, space, widths } from '@/theme/tokens';
+
+export function showQr(orderId: string) {
+  router.navigate({ pathname: '/counter/qr', params: { order: orderId } });
+}
+
+/** Turned towards the customer. New order is at the top, out of reach of a second tap on Submit. */
+export function PlacedScreen({ orderId }: { orderId: string }) {
+  const { gutter, twoPanes, height } = useLayout();
+  const order = useDay((snapshot) => orderById(snapshot, orderId));
+  const lines = useDay((snapshot) => linesInWords(snapshot, order?.lines ?? []));
+  const publicUrl = useDay(({ public_url }) => public_url);
+  if (!order) return <Redirect href="/counter" />;
+
+  return (
+    <View style={styles.screen}>
+      <View style={[styles.top, { paddingHorizontal: gutter }]}>
+        <Button
+          look="main"
+          icon="add"
+          label="New order"
+          testID="new-order"
+          onPress={() => router.dismissTo('/counter')}
+        />
+      </View>
+      <StatusLine centered>{order.label ? `Order for ${order.label}` : 'Order'}</StatusLine>
+      <ScrollView
+        contentContainerStyle={[
+          styles.body,
+          twoPanes && styles.sideBySide,
+          { paddingHorizontal: gutter },
+        ]}
+      >
+        <View style={[styles.facts, twoPanes && styles.factsBeside]}>
+          <Text
+            kind={twoPanes ? 'orderNumberWide' : 'orderNumber'}
+            role="heading"
+            aria-label={`Order ${order.number}`}
+            testID="order-number"
+            allowFontScaling={false}
+          >
+            {order.number}
+          </Text>
+          <View style={styles.pills}>
+            <PaymentPill order={order} kind={twoPanes ? 'title' : 'strong'} />
+            {order.status !== 'being_prepared' && (
+              <StatusPill status={order.status} kind="strong" />
+            )}
+          </View>
+          {twoPanes && (
+            <Text kind="largeBody" color={colors.body} centered style={styles.lines}>
+              {lines}
+            </Text>
+          )}
+        </View>
+        <LinkQr
+          link={trackingLink(publicUrl, order)}
+          size={Math.min(twoPanes ? 380 : 280, Math.max(220, height - 440))}
+          spoken={`QR code to follow order ${order.number}`}
+          caption="Scan to follow this order"
+          testID="order-qr"
+        />
+        {!twoPanes && (
+          <Text color={colors.body} centered>
+            {lines}
+          </Text>
+        )}
+      </ScrollView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  top: { alignSelf: 'center', width: '100%', maxWidth: widths.form, paddingTop: space[8] },
+  body: { flexGrow: 1, alignItems: 'center', paddingBottom: space[8] },
+  sideBySide: { flexDirection: 'row', justifyContent: 'center', gap: space[32] },
+  facts: { alignItems: 'center' },
+  factsBeside: { flex: 1, maxWidth: 440 },
+  pills: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: space[8] },
+  lines: { marginTop: space[16] },
+});

@@ -1,0 +1,47 @@
+import type { Order } from '@kitchen/core';
+import type { Href } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { Screen } from '@/components/frame/screen';
+import { PaymentPill } from '@/components/pill';
+import { Placard } from '@/components/placard';
+import { useDay } from '@/hooks/use-day';
+import { clockTime } from '@/lib/clock-time';
+import { orderById } from '@/lib/lookup';
+
+interface Props {
+  orderId: string;
+  /** Left out beside a list, where the list's own screen shows the way back and the banner. */
+  back?: Href;
+  children: (order: Order) => ReactNode;
+}
+
+/** The frame of one order: its number, what is owed, and its label. */
+export function OneOrder({ orderId, back, children }: Props) {
+  const order = useDay((snapshot) => orderById(snapshot, orderId));
+  const timeZone = useDay(({ kitchen }) => kitchen.time_zone);
+  if (!order) {
+    return (
+      <Screen title="Order" back={back} besideAnother={!back}>
+        <Placard
+          icon="search-outline"
+          title="Order not found"
+          detail="It isn't one of the open day's orders. Go back and pick another."
+        />
+      </Screen>
+    );
+  }
+  const placed = `Placed ${clockTime(order.created_at, timeZone)}`;
+  return (
+    <Screen
+      title={`#${order.number}`}
+      titleKind="figure"
+      back={back}
+      besideAnother={!back}
+      summary={order.label ? `${order.label} · ${placed}` : placed}
+      actions={<PaymentPill order={order} kind="strong" />}
+    >
+      {children(order)}
+    </Screen>
+  );
+}

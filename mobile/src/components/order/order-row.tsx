@@ -1,0 +1,51 @@
+import { STATUS_WORDS, type Order } from '@kitchen/core';
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { PaymentPill, StatusPill } from '@/components/pill';
+import { Tappable } from '@/components/tappable';
+import { Text } from '@/components/text';
+import { useDay } from '@/hooks/use-day';
+import { linesInWords } from '@/lib/lookup';
+import { colors, space } from '@/theme/tokens';
+
+interface Props {
+  order: Order;
+  selected: boolean;
+  onOpen: (order: Order) => void;
+}
+
+export const OrderRow = memo(function OrderRow({ order, selected, onOpen }: Props) {
+  const lines = useDay((snapshot) => linesInWords(snapshot, order.lines));
+  const spoken = [`Order ${order.number}`, order.label, STATUS_WORDS[order.status], lines];
+  return (
+    <Tappable
+      testID={`order-${order.number}`}
+      aria-label={spoken.filter(Boolean).join(', ')}
+      aria-current={selected}
+      onPress={() => onOpen(order)}
+      style={[styles.row, selected && styles.selected]}
+    >
+      <View style={styles.line}>
+        <Text kind="title">#{order.number}</Text>
+        <Text kind="strong" color={colors.body} numberOfLines={1} style={styles.words}>
+          {order.label}
+        </Text>
+        <PaymentPill order={order} />
+      </View>
+      <View style={styles.line}>
+        <Text kind="small" color={colors.secondary} numberOfLines={1} style={styles.words}>
+          {lines}
+        </Text>
+        {order.status !== 'being_prepared' && <StatusPill status={order.status} />}
+      </View>
+    </Tappable>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: { padding: space[8], borderRadius: 0, borderBottomWidth: 1, borderColor: colors.hairline },
+  selected: { backgroundColor: colors.strongFill },
+  line: { flexDirection: 'row', alignItems: 'center', gap: space[8], minHeight: space[24] },
+  words: { flex: 1 },
+});
