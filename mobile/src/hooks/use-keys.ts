@@ -1,2 +1,2 @@
 /** Phones have no keyboard to listen to. */
-export function useKeys(_onKey: (key: string) => boolean): void {}
+export const useKeys: (onKey: (key: string) => boolean) => void = () => undefined;

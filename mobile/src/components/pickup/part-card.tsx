@@ -59,7 +59,7 @@ export function PartCard({ order, stationId, openedAt }: Props) {
           look="warning"
           label="I have checked it"
           spoken={`I have checked it: ${name}`}
-          testID={`acknowledge-${name}`}
+          testID={`hand-over-${name}`}
           onPress={() => setSeenVersion(order.version)}
         />
       );
