@@ -4,6 +4,7 @@ export * from './limits';
 export * from './liveness';
 export * from './money';
 export * from './order';
+export * from './report';
 export * from './search';
 export * from './stock';
 export * from './text';

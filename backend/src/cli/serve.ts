@@ -1,0 +1,35 @@
+import { renderUnicodeCompact } from 'uqr';
+
+import { startServer, type RunningServer } from '../server';
+import { IN_MEMORY, type Settings } from '../settings';
+
+function dataPlace({ databaseUrl, dataDir }: Settings): string {
+  if (!databaseUrl) return dataDir;
+  return databaseUrl === IN_MEMORY ? 'in memory, lost when the server stops' : 'PostgreSQL';
+}
+
+export function welcome(server: RunningServer, settings: Settings): string {
+  const { url, lanUrl, setupCode } = server;
+  const { publicUrl } = settings;
+  const link = `${publicUrl ?? lanUrl ?? url}/app/${setupCode ? `?setup_code=${setupCode}` : ''}`;
+  const lines = [
+    'Community Kitchen Orders is running.',
+    `On this computer: ${url}`,
+    lanUrl && `On this network: ${lanUrl}`,
+    publicUrl && `Public address: ${publicUrl}`,
+    `Data: ${dataPlace(settings)}`,
+    setupCode && `Setup code: ${setupCode}`,
+    `${setupCode ? 'Set up your kitchen' : 'Staff app'}: ${link}`,
+    renderUnicodeCompact(link, { border: 2 }),
+  ];
+  return lines.filter(Boolean).join('\n');
+}
+
+export async function serve(settings: Settings, publicDir: string): Promise<void> {
+  // A full disk or a closed pipe under the log must not stop the kitchen.
+  for (const output of [process.stdout, process.stderr]) output.on('error', () => undefined);
+
+  const server = await startServer({ settings, publicDir });
+  for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => void server.close());
+  console.log(welcome(server, settings));
+}

@@ -1,0 +1,61 @@
+import { mkdirSync } from 'node:fs';
+
+import Sqlite from 'better-sqlite3';
+
+import type { ReportFailure } from '../errors';
+import { coalesced } from '../turns';
+import { databaseFile, keepBackup } from './backups';
+import type { Database } from './database';
+import { appliedMigrations, migrate, type Migrations } from './migrate';
+import { queriesOn } from './sqlite-dialect';
+
+const PRAGMAS = [
+  'journal_mode = WAL',
+  // This build's default under WAL is NORMAL, which loses the last commits in a power cut.
+  'synchronous = FULL',
+  // On macOS a plain fsync stops at the drive's cache.
+  'fullfsync = ON',
+  'foreign_keys = ON',
+  // Savepoints keep their undo pages here.
+  'temp_store = MEMORY',
+];
+
+/** With no folder, the database is in memory. */
+export async function openSqlite(
+  dataDir: string | null,
+  migrations: Migrations,
+  reportFailure: ReportFailure,
+): Promise<Database> {
+  if (dataDir) mkdirSync(dataDir, { recursive: true, mode: 0o700 });
+  const sqlite = new Sqlite(dataDir ? databaseFile(dataDir) : ':memory:', { timeout: 5_000 });
+  const db = queriesOn(sqlite);
+  try {
+    const applied = await appliedMigrations(db, migrations);
+    for (const pragma of PRAGMAS) sqlite.pragma(pragma);
+    if (applied.length < Object.keys(migrations).length) {
+      if (dataDir && applied.length > 0) await keepBackup(dataDir, 'before-upgrade');
+      await migrate(db, migrations);
+    }
+  } catch (error) {
+    sqlite.close();
+    throw error;
+  }
+
+  const backUp = coalesced(async () => {
+    if (dataDir) await keepBackup(dataDir, 'day-closed');
+  });
+  let backedUp = Promise.resolve();
+  return {
+    db,
+    // The only other writer is `reset-pin`, whose change the feed's timer finds.
+    announce: () => Promise.resolve(),
+    listen: () => Promise.resolve(),
+    backUpSoon() {
+      backedUp = backUp().catch((error) => reportFailure('The backup', error));
+    },
+    async close() {
+      await backedUp;
+      await db.destroy();
+    },
+  };
+}

@@ -1,0 +1,94 @@
+import { randomUUID } from 'node:crypto';
+
+import { stockLeft, type DayItem, type MenuItem } from '@kitchen/core';
+import { sql } from 'kysely';
+
+import { prepared } from '../db/prepared';
+import { flag, type Db, type Tables } from '../db/tables';
+
+type Row = Tables['day_items'];
+export type StockEvent = Tables['stock_events'];
+export type CountChanges = Pick<Row, 'id' | 'restocked' | 'wasted' | 'sold'>;
+
+function toDayItem(row: Row): DayItem {
+  return {
+    id: row.id,
+    menu_item_id: row.menu_item_id,
+    name: row.name,
+    price_cents: row.price_cents,
+    station_id: row.station_id,
+    start_qty: row.start_qty,
+    restocked: row.restocked,
+    wasted: row.wasted,
+    sold: row.sold,
+    left: stockLeft(row),
+    sold_out: row.sold_out === 1,
+  };
+}
+
+export async function listDayItems(db: Db, dayId: string): Promise<DayItem[]> {
+  const rows = await db
+    .selectFrom('day_items')
+    .selectAll()
+    .where('day_id', '=', dayId)
+    .orderBy('position')
+    .execute();
+  return rows.map(toDayItem);
+}
+
+const selectByIds = prepared((db, ids: string[]) =>
+  db.selectFrom('day_items').selectAll().where('id', 'in', ids),
+);
+
+/** Those of the ids that exist, on whichever day. */
+export async function findDayItems(db: Db, ids: string[]) {
+  const rows = ids.length > 0 ? await selectByIds(db, ids) : [];
+  return rows.map((row) => ({ dayId: row.day_id, item: toDayItem(row) }));
+}
+
+const insertRow = prepared((db, row: Row) => db.insertInto('day_items').values(row));
+
+export async function insertDayItem(
+  db: Db,
+  { id, name, price_cents, station_id }: MenuItem,
+  place: Pick<Row, 'day_id' | 'position' | 'start_qty'>,
+): Promise<DayItem> {
+  const copy = { menu_item_id: id, name, price_cents, station_id };
+  const untouched = { restocked: 0, wasted: 0, sold: 0, sold_out: 0 } as const;
+  const row = { id: randomUUID(), ...copy, ...place, ...untouched };
+  await insertRow(db, row);
+  return toDayItem(row);
+}
+
+/** Relative, so the row's own constraint stops an oversale whatever the caller believed. */
+export const addToCounts = prepared((db, by: CountChanges) =>
+  db
+    .updateTable('day_items')
+    .set((eb) => ({
+      restocked: eb('restocked', '+', by.restocked),
+      wasted: eb('wasted', '+', by.wasted),
+      sold: eb('sold', '+', by.sold),
+    }))
+    .where('id', '=', by.id),
+);
+
+export async function saveSoldOut(db: Db, id: string, soldOut: boolean): Promise<void> {
+  await db
+    .updateTable('day_items')
+    .set({ sold_out: flag(soldOut) })
+    .where('id', '=', id)
+    .execute();
+}
+
+export const insertStockEvents = prepared((db, events: StockEvent[]) =>
+  db.insertInto('stock_events').values(events),
+);
+
+export function findRestockOrWaste(db: Db, id: string): Promise<StockEvent | undefined> {
+  return db
+    .selectFrom('stock_events')
+    .selectAll()
+    .where('id', '=', id)
+    .where(sql<boolean>`kind in ('restock', 'waste')`)
+    .executeTakeFirst();
+}

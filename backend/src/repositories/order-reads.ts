@@ -1,0 +1,111 @@
+import type { Order } from '@kitchen/core';
+
+import { isoTime } from '../clock';
+import { prepared } from '../db/prepared';
+import type { Db } from '../db/tables';
+
+/** A day's orders from one number to another, both included. */
+interface Range {
+  dayId: string;
+  first: number;
+  last: number;
+}
+
+const selectOrders = prepared((db, range: Range) =>
+  db
+    .selectFrom('orders')
+    .select(['id', 'number', 'track_token', 'label', 'status', 'payment', 'total_cents'])
+    .select(['version', 'created_at', 'first_pickup_at', 'completed_at'])
+    .where('day_id', '=', range.dayId)
+    .where((eb) => eb.between('number', range.first, range.last))
+    .orderBy('number'),
+);
+
+function rowsOf(db: Db, table: 'order_lines' | 'order_parts', range: Range) {
+  return db
+    .selectFrom(table)
+    .select(['order_number', 'station_id'])
+    .where('day_id', '=', range.dayId)
+    .where((eb) => eb.between('order_number', range.first, range.last))
+    .orderBy('order_number')
+    .orderBy('position');
+}
+
+const selectLines = prepared((db, range: Range) =>
+  rowsOf(db, 'order_lines', range).select(['day_item_id', 'qty', 'unit_cents']),
+);
+
+const selectParts = prepared((db, range: Range) =>
+  rowsOf(db, 'order_parts', range).select(['collected_at', 'collected_by', 'lines_version']),
+);
+
+export async function listOrders(db: Db, range: Range): Promise<Order[]> {
+  const orders = new Map<number, Order>();
+  for (const row of await selectOrders(db, range)) {
+    orders.set(row.number, {
+      id: row.id,
+      day_id: range.dayId,
+      number: row.number,
+      track_token: row.track_token,
+      label: row.label,
+      status: row.status,
+      payment: row.payment,
+      total_cents: row.total_cents,
+      version: row.version,
+      created_at: isoTime(row.created_at),
+      first_pickup_at: isoTime(row.first_pickup_at),
+      completed_at: isoTime(row.completed_at),
+      lines: [],
+      parts: [],
+    });
+  }
+  for (const line of await selectLines(db, range)) {
+    const { day_item_id, qty, unit_cents, station_id } = line;
+    orders.get(line.order_number)?.lines.push({ day_item_id, qty, unit_cents, station_id });
+  }
+  for (const part of await selectParts(db, range)) {
+    orders.get(part.order_number)?.parts.push({
+      station_id: part.station_id,
+      collected_at: isoTime(part.collected_at),
+      collected_by: part.collected_by,
+      lines_version: part.lines_version,
+    });
+  }
+  return [...orders.values()];
+}
+
+const selectById = prepared((db, id: string) =>
+  db.selectFrom('orders').select(['day_id', 'number', 'request_digest']).where('id', '=', id),
+);
+
+export async function findOrder(db: Db, id: string) {
+  const [row] = await selectById(db, id);
+  if (!row) return undefined;
+  const [order] = await listOrders(db, { dayId: row.day_id, first: row.number, last: row.number });
+  return order && { order, requestDigest: row.request_digest };
+}
+
+const selectLastNumber = prepared((db, dayId: string) =>
+  db
+    .selectFrom('orders')
+    .select(({ fn }) => fn.max('number').as('number'))
+    .where('day_id', '=', dayId),
+);
+
+export async function lastOrderNumber(db: Db, dayId: string): Promise<number> {
+  return (await selectLastNumber(db, dayId))[0]?.number ?? 0;
+}
+
+/** A day's orders without their lines and parts: all that its totals and report need. */
+export function listOrderOutlines(db: Db, dayId: string) {
+  return db
+    .selectFrom('orders')
+    .select(['number', 'label', 'status', 'payment', 'total_cents', 'created_at', 'completed_at'])
+    .where('day_id', '=', dayId)
+    .orderBy('number')
+    .execute();
+}
+
+export async function anyOrderExists(db: Db): Promise<boolean> {
+  return (await db.selectFrom('orders').select('id').limit(1).execute()).length > 0;
+}

@@ -1,0 +1,77 @@
+import { nameKey } from '@kitchen/core';
+
+import type { Db, Tables } from '../db/tables';
+import { newRowIn } from './new-rows';
+
+/** Holds the PIN's hash, so it never goes into a reply as it is. */
+export type StaffRecord = Tables['staff'];
+
+export function listStaff(db: Db): Promise<StaffRecord[]> {
+  return db.selectFrom('staff').selectAll().orderBy('position').execute();
+}
+
+export function findStaff(db: Db, id: string): Promise<StaffRecord | undefined> {
+  return db.selectFrom('staff').selectAll().where('id', '=', id).executeTakeFirst();
+}
+
+export function findActiveStaff(db: Db, name: string): Promise<StaffRecord | undefined> {
+  return db
+    .selectFrom('staff')
+    .selectAll()
+    .where('name_key', '=', nameKey(name))
+    .where('active', '=', 1)
+    .executeTakeFirst();
+}
+
+export function insertStaff(
+  db: Db,
+  person: Pick<StaffRecord, 'name' | 'role' | 'pin_hash' | 'created_at'>,
+): Promise<StaffRecord> {
+  return db
+    .insertInto('staff')
+    .values({
+      ...newRowIn(db, 'staff'),
+      ...person,
+      name_key: nameKey(person.name),
+      active: 1,
+      failed_attempts: 0,
+    })
+    .returningAll()
+    .executeTakeFirstOrThrow();
+}
+
+export async function saveStaff(db: Db, { id, ...person }: StaffRecord): Promise<void> {
+  await db
+    .updateTable('staff')
+    .set({ ...person, name_key: nameKey(person.name) })
+    .where('id', '=', id)
+    .execute();
+}
+
+/** The times of the wrong PINs that unknown devices have tried since `since`, oldest first. */
+export async function strangerGuesses(db: Db, staffId: string, since: number): Promise<number[]> {
+  const guesses = await db
+    .selectFrom('stranger_guesses')
+    .select('at')
+    .where('staff_id', '=', staffId)
+    .where('at', '>', since)
+    .orderBy('at')
+    .execute();
+  return guesses.map((guess) => guess.at);
+}
+
+export async function insertStrangerGuess(db: Db, staff_id: string, at: number): Promise<void> {
+  await db.insertInto('stranger_guesses').values({ staff_id, at }).execute();
+}
+
+export async function forgetStrangerGuesses(
+  db: Db,
+  staffId: string,
+  through = Number.MAX_SAFE_INTEGER,
+): Promise<void> {
+  await db
+    .deleteFrom('stranger_guesses')
+    .where('staff_id', '=', staffId)
+    .where('at', '<=', through)
+    .execute();
+}

@@ -1,0 +1,64 @@
+import {
+  CancelOrderRequest,
+  CollectRequest,
+  Order,
+  PlaceOrderRequest,
+  UndoRequest,
+  UpdateOrderRequest,
+} from '@kitchen/core';
+import type * as z from 'zod';
+
+import { call, IdPath, pathId, pathPart, type Api } from '../http/api';
+import type { Context } from '../services/context';
+import { cancelOrder, placeOrder, updateOrder } from '../services/orders';
+import { collectPart, undoHandOver, type PartAddress } from '../services/pickup';
+
+const PartPath = IdPath.extend({ stationId: pathPart });
+
+function partAt({ id, stationId }: z.infer<typeof PartPath>): PartAddress {
+  return { orderId: pathId(id, 'Order'), stationId: pathId(stationId, 'Station') };
+}
+
+export function orderRoutes(app: Api, context: Context): void {
+  const response = { 200: Order };
+
+  app.post(
+    '/orders',
+    call('counter', 'Place an order. A repeat answers 200.', {
+      body: PlaceOrderRequest,
+      response: { ...response, 201: Order },
+    }),
+    async ({ caller, body }, reply) => {
+      const { order, repeated } = await placeOrder(context, caller, body);
+      return reply.code(repeated ? 200 : 201).send(order);
+    },
+  );
+
+  app.put(
+    '/orders/:id',
+    call('counter', 'Edit an order, or set its payment', {
+      params: IdPath,
+      body: UpdateOrderRequest,
+      response,
+    }),
+    ({ caller, params, body }) => updateOrder(context, caller, pathId(params.id, 'Order'), body),
+  );
+
+  app.post(
+    '/orders/:id/cancel',
+    call('counter', 'Cancel an order', { params: IdPath, body: CancelOrderRequest, response }),
+    ({ caller, params, body }) => cancelOrder(context, caller, pathId(params.id, 'Order'), body),
+  );
+
+  app.post(
+    '/orders/:id/parts/:stationId/collect',
+    call('pickup', 'Hand over a part', { params: PartPath, body: CollectRequest, response }),
+    ({ caller, params, body }) => collectPart(context, caller, partAt(params), body),
+  );
+
+  app.post(
+    '/orders/:id/parts/:stationId/undo',
+    call('pickup', 'Undo a hand-over', { params: PartPath, body: UndoRequest, response }),
+    ({ caller, params, body }) => undoHandOver(context, caller, partAt(params), body),
+  );
+}

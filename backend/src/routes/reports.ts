@@ -1,0 +1,23 @@
+import { Day, Report, ReportQuery } from '@kitchen/core';
+
+import { call, type Api } from '../http/api';
+import type { Context } from '../services/context';
+import { allDays } from '../services/days';
+import { readReport } from '../services/reports';
+
+export function reportRoutes(app: Api, context: Context): void {
+  app.get(
+    '/days',
+    call('admin', 'List the days, newest first', { response: { 200: Day.array() } }),
+    () => allDays(context),
+  );
+
+  app.get(
+    '/reports',
+    call('admin', "Read a day's report, by id or as the latest day of a date", {
+      querystring: ReportQuery,
+      response: { 200: Report },
+    }),
+    ({ query }) => readReport(context, query),
+  );
+}

@@ -1,0 +1,101 @@
+import type { AddressInfo } from 'node:net';
+
+import type { FastifyInstance } from 'fastify';
+
+import { systemClock, type Clock } from './clock';
+import { openDatabase } from './db/open';
+import type { Db } from './db/tables';
+import { failureReporter, OperatorError } from './errors';
+import { everyInterface, lanUrl, localUrl } from './http/addresses';
+import { buildApp } from './http/app';
+import type { DeclaredRoute } from './http/guard';
+import { Feed } from './realtime/feed';
+import { startLive, TIMINGS, type Timings } from './realtime/live';
+import { lastSeq } from './repositories/write-lock';
+import { prepareSetupCode } from './services/first-run';
+import { WritePath } from './services/write-path';
+import type { Settings } from './settings';
+
+/** How long a stopping server waits for slow connections. Writes are always finished. */
+const GRACE_MS = 3_000;
+
+export interface ServerOptions {
+  settings: Settings;
+  clock?: Clock;
+  /** Holds `app/` and `tracking/`. Without it only the API and the tracking HTML are served. */
+  publicDir?: string;
+  log?: (line: string) => void;
+  timings?: Partial<Timings>;
+}
+
+export interface RunningServer {
+  url: string;
+  lanUrl: string | undefined;
+  /** Null once First run is done. */
+  setupCode: string | null;
+  routes: DeclaredRoute[];
+  db: Db;
+  /** Answers the calls in flight, then lets go of the port and the database. */
+  close(): Promise<void>;
+}
+
+async function listen(app: FastifyInstance, { host = everyInterface(), port }: Settings) {
+  try {
+    await app.listen({ host, port });
+    return app.server.address() as AddressInfo;
+  } catch (error) {
+    const { code, syscall } = error as NodeJS.ErrnoException;
+    if (!syscall) throw error;
+    throw new OperatorError(
+      code === 'EADDRINUSE'
+        ? `Port ${port} is already in use. Stop what is using it, or set PORT to another.`
+        : `Cannot listen on ${host}, port ${port} (${code}). Check HOST and PORT.`,
+    );
+  }
+}
+
+async function stopListening(app: FastifyInstance): Promise<void> {
+  // A connection that was busy stays open after its reply unless it is swept up.
+  const sweep = setInterval(() => app.server.closeIdleConnections(), 20);
+  const deadline = setTimeout(() => {
+    app.server.closeAllConnections();
+    for (const socket of app.websocketServer.clients) socket.terminate();
+  }, GRACE_MS);
+  await app.close();
+  clearInterval(sweep);
+  clearTimeout(deadline);
+}
+
+export async function startServer(options: ServerOptions): Promise<RunningServer> {
+  const { settings, clock = systemClock, publicDir, log = console.error } = options;
+  const reportFailure = failureReporter(log);
+  const database = await openDatabase(settings, reportFailure);
+  const { db, backUpSoon } = database;
+
+  // Run from the last added to the first, whether the server stops or fails to start.
+  const stops = [database.close];
+  let closing: Promise<void> | undefined;
+  const stopAll = async () => {
+    for (const stop of stops.toReversed()) await stop();
+  };
+
+  try {
+    const feed = new Feed(db, await lastSeq(db), reportFailure);
+    const wake = () => void feed.wake();
+    const write = new WritePath(database, clock, wake);
+    const context = { db, write, clock, backUpSoon };
+    await database.listen(wake);
+    const live = startLive(context, feed, { ...TIMINGS, ...options.timings }, reportFailure);
+    stops.push(live.stop, () => write.finished());
+
+    const setupCode = await prepareSetupCode(context);
+    const { app, routes } = await buildApp({ context, live, settings, publicDir, reportFailure });
+    stops.push(() => stopListening(app));
+    const address = await listen(app, settings);
+    const close = () => (closing ??= stopAll());
+    return { url: localUrl(address), lanUrl: lanUrl(address), setupCode, routes, db, close };
+  } catch (error) {
+    await stopAll();
+    throw error;
+  }
+}

@@ -1,0 +1,49 @@
+import type { AddMenuItemRequest, MenuItem, UpdateMenuItemRequest } from '@kitchen/core';
+
+import type { Caller } from '../auth/access';
+import type { Db } from '../db/tables';
+import { notFound, refused } from '../errors';
+import { insertMenuItem, listMenu, saveMenuItem } from '../repositories/menu';
+import { listStations } from '../repositories/stations';
+import type { Context } from './context';
+
+export const wholeMenu = ({ db }: Context): Promise<MenuItem[]> => listMenu(db);
+
+async function requireActiveStation(db: Db, id: string): Promise<void> {
+  const station = (await listStations(db)).find((one) => one.id === id);
+  if (!station) throw notFound('Station');
+  if (station.archived) {
+    throw refused(
+      'not_found',
+      `${station.name} is archived. Restore it or choose another station.`,
+    );
+  }
+}
+
+export function addMenuItem(
+  { write }: Context,
+  caller: Caller,
+  item: AddMenuItemRequest,
+): Promise<MenuItem> {
+  return write.as(caller, async ({ db }) => {
+    await requireActiveStation(db, item.station_id);
+    return insertMenuItem(db, item);
+  });
+}
+
+/** The open day keeps its own copy, so a change applies from the next day. */
+export function updateMenuItem(
+  { write }: Context,
+  caller: Caller,
+  id: string,
+  update: UpdateMenuItemRequest,
+): Promise<MenuItem> {
+  return write.as(caller, async ({ db }) => {
+    const before = (await listMenu(db)).find((item) => item.id === id);
+    if (!before) throw notFound('Menu item');
+    const item = { ...before, ...update };
+    if (update.station_id || !item.archived) await requireActiveStation(db, item.station_id);
+    await saveMenuItem(db, item);
+    return item;
+  });
+}

@@ -1,0 +1,43 @@
+import type { Day, DayItem, Order } from '@kitchen/core';
+
+import type { Db } from '../db/tables';
+import { notFound, refused } from '../errors';
+import { findDayItems } from '../repositories/day-items';
+import { findOpenDay } from '../repositories/days';
+import { findOrder } from '../repositories/order-reads';
+
+export const dayClosed = () => refused('day_closed', 'That day has been closed');
+
+export async function requireOpenDay(db: Db): Promise<Day> {
+  const day = await findOpenDay(db);
+  if (!day) throw refused('day_closed', 'No day is open. An admin can open one.');
+  return day;
+}
+
+/** Looks up one of the items that were asked for, refusing an id that is unknown. */
+export type ItemLookup = (id: string) => DayItem;
+
+/** Refuses a closed day's items at once and unknown ones on lookup, as `day_closed` comes first. */
+export async function todaysItems(db: Db, dayId: string, ids: string[]): Promise<ItemLookup> {
+  const found = await findDayItems(db, ids);
+  if (found.some((one) => one.dayId !== dayId)) throw dayClosed();
+  const items = new Map(found.map(({ item }) => [item.id, item]));
+  return (id) => {
+    const item = items.get(id);
+    if (!item) throw notFound('Item');
+    return item;
+  };
+}
+
+export async function todaysItem(db: Db, id: string): Promise<DayItem> {
+  const day = await requireOpenDay(db);
+  return (await todaysItems(db, day.id, [id]))(id);
+}
+
+export async function todaysOrder(db: Db, id: string): Promise<Order> {
+  const day = await requireOpenDay(db);
+  const stored = await findOrder(db, id);
+  if (!stored) throw notFound('Order');
+  if (stored.order.day_id !== day.id) throw dayClosed();
+  return stored.order;
+}

@@ -1,0 +1,65 @@
+import type { Clock } from '../clock';
+import { startServer, type ServerOptions } from '../server';
+import { readSettings } from '../settings';
+import { handClock, type HandClock } from './hand-clock';
+import { freshStorage, TEST_DATABASE_URL, type StorageKind } from './storage';
+
+export interface TestServerOptions<Time extends Clock = HandClock> extends Pick<
+  ServerOptions,
+  'publicDir' | 'timings'
+> {
+  /** In memory unless given, or on PostgreSQL when TEST_DATABASE_URL is set. */
+  storage?: StorageKind;
+  /** A hand-moved clock unless given. `systemClock` is the real one. */
+  clock?: Time;
+  /** Settings, as the environment would give them. */
+  env?: Record<string, string>;
+}
+
+export type TestServer<Time extends Clock = HandClock> = Awaited<
+  ReturnType<typeof startTestServer<Time>>
+>;
+
+/** The real server, empty, on a free loopback port. */
+export async function startTestServer<Time extends Clock = HandClock>({
+  storage: kind = TEST_DATABASE_URL ? 'postgres' : 'memory',
+  clock = handClock() as Clock as Time,
+  env,
+  ...options
+}: TestServerOptions<Time> = {}) {
+  const storage = await freshStorage(kind);
+  const logs: string[] = [];
+  const start = (PORT: string) =>
+    startServer({
+      settings: readSettings({ ...storage.env, ...env, HOST: '127.0.0.1', PORT }),
+      clock,
+      log: (line) => logs.push(line),
+      ...options,
+    });
+
+  let running = await start('0');
+  const { url, setupCode, routes } = running;
+  return {
+    url,
+    setupCode,
+    routes,
+    clock,
+    logs,
+    storage,
+    get db() {
+      return running.db;
+    },
+    /** Stops serving and keeps the data. */
+    stop: () => running.close(),
+    /** Serves again on the same port. Memory storage comes back empty. */
+    async restart() {
+      await running.close();
+      running = await start(new URL(url).port);
+    },
+    /** Stops, and deletes the data. */
+    async close() {
+      await running.close();
+      await storage.remove();
+    },
+  };
+}
