@@ -36,7 +36,7 @@ export interface RunningServer {
   routes: DeclaredRoute[];
   db: Db;
   /** Answers the calls in flight, then lets go of the port and the database. */
-  close(): Promise<void>;
+  close: () => Promise<void>;
 }
 
 async function listen(app: FastifyInstance, { host = everyInterface(), port }: Settings) {

@@ -4,12 +4,12 @@ import type { Db } from './tables';
 export interface Database {
   db: Db;
   /** Tells the other processes of a change, once the given transaction commits. */
-  announce(transaction: Db): Promise<void>;
+  announce: (transaction: Db) => Promise<void>;
   /** Calls back whenever another process may have committed a change. */
-  listen(onChange: () => void): Promise<void>;
+  listen: (onChange: () => void) => Promise<void>;
   /** Starts a backup, where the server keeps its own. */
-  backUpSoon(): void;
-  close(): Promise<void>;
+  backUpSoon: () => void;
+  close: () => Promise<void>;
 }
 
 /** Several reads that see one moment. */

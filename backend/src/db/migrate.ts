@@ -26,5 +26,5 @@ export async function appliedMigrations(db: Db, known: Migrations): Promise<stri
 export async function migrate(db: Db, migrations: Migrations): Promise<void> {
   const provider = { getMigrations: () => Promise.resolve(migrations) };
   const { error } = await new Migrator({ db, provider }).migrateToLatest();
-  if (error) throw error;
+  if (error) throw error as Error;
 }

@@ -18,7 +18,7 @@ export type Timings = typeof TIMINGS;
 export interface Live {
   staff: StaffSockets;
   tracking: TrackingSockets;
-  stop(): Promise<void>;
+  stop: () => Promise<void>;
 }
 
 export function startLive(

@@ -1,7 +1,7 @@
 import type { Writable } from 'node:stream';
 
 import { CLOSE_CODE, Subscribe } from '@kitchen/core';
-import type { RawData, WebSocket } from 'ws';
+import type { WebSocket } from 'ws';
 
 import { digest } from '../auth/secrets';
 import { isoTime } from '../clock';
@@ -18,7 +18,7 @@ interface Listener {
   sessionId: string;
 }
 
-function readSubscribe(data: RawData): Subscribe | undefined {
+function readSubscribe(data: Buffer): Subscribe | undefined {
   try {
     return Subscribe.parse(JSON.parse(String(data)));
   } catch {
@@ -47,7 +47,7 @@ export class StaffSockets {
   accept(socket: WebSocket, connection: Writable): void {
     const deadline = setTimeout(() => socket.close(CLOSE_CODE.noSubscribe), this.subscribeMs);
     socket.once('close', () => clearTimeout(deadline));
-    socket.once('message', (data) => {
+    socket.once('message', (data: Buffer) => {
       clearTimeout(deadline);
       const request = readSubscribe(data);
       if (!request) return socket.close(CLOSE_CODE.signedOut);

@@ -8,5 +8,5 @@ export interface Context {
   db: Db;
   write: WritePath;
   clock: Clock;
-  backUpSoon(): void;
+  backUpSoon: () => void;
 }

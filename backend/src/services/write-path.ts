@@ -23,17 +23,17 @@ export interface Change {
   db: Db;
   now: number;
   /** Adds a live event, which is published only if the change commits. */
-  emit(event: Unnumbered<LiveEvent>): void;
+  emit: (event: Unnumbered<LiveEvent>) => void;
   /** The number of the latest event, this change's included. */
-  seq(): number;
+  seq: () => number;
 }
 
 type Rule<Result> = (change: Change) => Promise<Result>;
 
 interface Waiting {
   rule: Rule<unknown>;
-  resolve(result: unknown): void;
-  reject(error: unknown): void;
+  resolve: (result: unknown) => void;
+  reject: (error: unknown) => void;
 }
 
 /**
@@ -107,7 +107,7 @@ export class WritePath {
         answers.push(() => resolve(result));
       } catch (error) {
         // If the transaction itself is lost, the whole batch fails, with the first cause.
-        await savepoint.rollBack(db).catch(() => Promise.reject(error));
+        await savepoint.rollBack(db).catch(() => Promise.reject(error as Error));
         events.length = emitted;
         answers.push(() => reject(error));
       }
