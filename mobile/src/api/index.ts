@@ -1,14 +1,24 @@
 import { authCalls } from './auth';
 import { createClient, type ClientOptions } from './client';
 import { dayCalls } from './day';
+import { kitchenCalls } from './kitchen';
+import { menuCalls } from './menu';
 import { orderCalls } from './orders';
+import { reportCalls } from './reports';
+import { staffCalls } from './staff';
+import { stationCalls } from './stations';
 
 export function createApi(options: ClientOptions) {
   const client = createClient(options);
   return {
     auth: authCalls(client),
     day: dayCalls(client),
+    kitchen: kitchenCalls(client),
+    menu: menuCalls(client),
     orders: orderCalls(client),
+    reports: reportCalls(client),
+    staff: staffCalls(client),
+    stations: stationCalls(client),
   };
 }
 

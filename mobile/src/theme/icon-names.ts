@@ -5,7 +5,9 @@ export const ICON_NAMES = [
   'backspace-outline',
   'bag-check',
   'bag-check-outline',
+  'bar-chart-outline',
   'basket-outline',
+  'calendar-outline',
   'checkmark',
   'checkmark-circle',
   'checkmark-done-outline',
@@ -29,6 +31,7 @@ export const ICON_NAMES = [
   'search-outline',
   'settings',
   'settings-outline',
+  'share-outline',
   'warning-outline',
 ] as const;
 

@@ -1,0 +1,1 @@
+export { AppQrScreen as default } from '@/components/admin/staff/app-qr';

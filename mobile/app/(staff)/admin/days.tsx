@@ -1,0 +1,1 @@
+export { DaysScreen as default } from '@/components/admin/reports/day-picker';

@@ -1,0 +1,1 @@
+export { EditKitchen as default } from '@/components/admin/menu/edit-kitchen';

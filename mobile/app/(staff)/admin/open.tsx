@@ -1,0 +1,1 @@
+export { OpenDay as default } from '@/components/admin/day/open-day';

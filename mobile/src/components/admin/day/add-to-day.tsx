@@ -1,0 +1,68 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { MenuItem } from '@kitchen/core';
+import { useForm } from 'react-hook-form';
+
+import { Button } from '@/components/button';
+import { BoundField } from '@/components/field';
+import { Column } from '@/components/frame/screen';
+import { Text } from '@/components/text';
+import { useExit } from '@/hooks/use-exit';
+import { useMenu } from '@/hooks/use-read';
+import { enterPresses, useSave } from '@/hooks/use-save';
+import { AddToDayForm } from '@/lib/admin-forms';
+import { byId } from '@/lib/lookup';
+import { device } from '@/stores/this-device';
+import { tell } from '@/stores/toast';
+
+import { AfterRead, FormButtons, FormScreen, NothingToEdit } from '../parts/form-screen';
+
+const PLACE = { title: 'Sell it today?', home: '/admin' } as const;
+
+function CountForm({ item }: { item: MenuItem }) {
+  const form = useForm({ resolver: zodResolver(AddToDayForm), defaultValues: { qty: '' } });
+  const exit = useExit(PLACE.home, form.formState.isDirty);
+  const save = useSave(
+    form,
+    async ({ qty }) => {
+      await device.api.day.addItem({ menu_item_id: item.id, qty });
+      tell('good', `${item.name} is on sale`);
+      exit.saved();
+    },
+    { already_on_sale: 'qty' },
+  );
+  return (
+    <FormScreen
+      title={PLACE.title}
+      summary="It is on the menu, but not in the open day"
+      exit={exit}
+    >
+      <Column>
+        <Text kind="large">{item.name}</Text>
+        <BoundField
+          control={form.control}
+          name="qty"
+          label="Starting count"
+          hint="How many plates are ready"
+          inputMode="numeric"
+          autoFocus
+          {...enterPresses(save)}
+        />
+        <FormButtons>
+          <Button look="main" label="Add to today" {...save} />
+          <Button label="Not today" onPress={exit.back} />
+        </FormButtons>
+      </Column>
+    </FormScreen>
+  );
+}
+
+export function AddToDay({ id }: { id: string }) {
+  return (
+    <AfterRead {...PLACE} read={useMenu()} what="the menu">
+      {(menu) => {
+        const item = byId(menu, id);
+        return item ? <CountForm item={item} /> : <NothingToEdit {...PLACE} why="No such item" />;
+      }}
+    </AfterRead>
+  );
+}

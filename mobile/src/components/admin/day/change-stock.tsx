@@ -1,0 +1,114 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { shortageWords, type DayItem } from '@kitchen/core';
+import { useState } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+
+import { NoReply, refusalIn } from '@/api/client';
+import { Button } from '@/components/button';
+import { BoundField } from '@/components/field';
+import { Column } from '@/components/frame/screen';
+import { Note } from '@/components/note';
+import { Text } from '@/components/text';
+import { useDay } from '@/hooks/use-day';
+import { useExit } from '@/hooks/use-exit';
+import { enterPresses, useSave } from '@/hooks/use-save';
+import { stockChange, stockForm } from '@/lib/admin-forms';
+import { byId } from '@/lib/lookup';
+import { stockInWords } from '@/lib/report-words';
+import { device } from '@/stores/this-device';
+import { tell } from '@/stores/toast';
+
+import { FormButtons, FormScreen, NothingToEdit } from '../parts/form-screen';
+
+const KINDS = {
+  restock: { title: 'Restock', label: 'Plates to add', sign: 1 },
+  waste: { title: 'Waste', label: 'Plates wasted', sign: -1 },
+} as const;
+type Kind = keyof typeof KINDS;
+
+const DOUBTS = {
+  unanswered: 'No reply came, so this may be saved already. Save again: it is counted only once.',
+  overtaken:
+    'Your earlier try was saved, with the count typed then. Save again only to record this count as well.',
+};
+
+function outcome(kind: Kind, item: DayItem, typed: string): string {
+  const { data: qty } = stockChange.safeParse(typed);
+  if (qty === undefined) return `${item.left} left now`;
+  const after = item.left + KINDS[kind].sign * qty;
+  return after < 0 ? shortageWords([item]) : `${item.left} left now, ${after} after saving`;
+}
+
+function StockForm({ kind, item }: { kind: Kind; item: DayItem }) {
+  const isWaste = kind === 'waste';
+  const form = useForm({
+    resolver: zodResolver(stockForm(isWaste)),
+    defaultValues: { qty: '', reason: '' },
+  });
+  const typed = useWatch({ control: form.control, name: 'qty' });
+  const exit = useExit('/admin', form.formState.isDirty);
+  // One id for every try, so that a second tap after a lost reply changes nothing.
+  const [id, setId] = useState(device.newId);
+  const [doubt, setDoubt] = useState<keyof typeof DOUBTS>();
+
+  // Too much waste is for the server to refuse: after a lost reply, `left` already counts this one.
+  const save = useSave(
+    form,
+    async ({ qty, reason }) => {
+      const change = { id, day_item_id: item.id, qty };
+      const { day } = device.api;
+      try {
+        const { name, left } = await (isWaste
+          ? day.waste({ ...change, reason })
+          : day.restock(change));
+        tell('good', `${name}: ${left} left`);
+        exit.saved();
+      } catch (error) {
+        if (error instanceof NoReply) setDoubt('unanswered');
+        if (!refusalIn(error, 'id_reused')) throw error;
+        setDoubt('overtaken');
+        setId(device.newId());
+      }
+    },
+    { out_of_stock: 'qty' },
+  );
+
+  return (
+    <FormScreen title={KINDS[kind].title} summary={stockInWords(item)} exit={exit}>
+      <Column>
+        <Text kind="large">{item.name}</Text>
+        <BoundField
+          control={form.control}
+          name="qty"
+          label={KINDS[kind].label}
+          hint={outcome(kind, item, doubt === 'unanswered' || save.busy ? '' : typed)}
+          inputMode="numeric"
+          autoFocus
+          {...(!isWaste && enterPresses(save))}
+        />
+        {isWaste && (
+          <BoundField
+            control={form.control}
+            name="reason"
+            label="Reason"
+            hint="Such as spilled, burnt or gone cold"
+            {...enterPresses(save)}
+          />
+        )}
+        {!isWaste && item.sold_out && (
+          <Note tone="notice">It stays sold out until you tap Back on sale.</Note>
+        )}
+        <FormButtons>
+          <Button look="main" label="Save" {...save} />
+        </FormButtons>
+        {doubt && <Note tone="warning">{DOUBTS[doubt]}</Note>}
+      </Column>
+    </FormScreen>
+  );
+}
+
+export function ChangeStock({ kind, id }: { kind: Kind; id: string }) {
+  const item = useDay(({ items }) => byId(items, id));
+  if (item) return <StockForm key={id} kind={kind} item={item} />;
+  return <NothingToEdit title={KINDS[kind].title} home="/admin" why="That day has closed" />;
+}

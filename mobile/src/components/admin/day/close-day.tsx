@@ -1,0 +1,58 @@
+import { counted, isOpen, type Day } from '@kitchen/core';
+import { router } from 'expo-router';
+import { useState } from 'react';
+
+import { Button } from '@/components/button';
+import { Confirm } from '@/components/confirm';
+import { useAmount, useDay } from '@/hooks/use-day';
+import { useWrite } from '@/hooks/use-write';
+import { device } from '@/stores/this-device';
+
+function useLooseEnds(): string {
+  const open = useDay(({ orders }) => orders.filter(isOpen).length);
+  const owed = useDay(({ totals }) => totals.owed_cents);
+  const amount = useAmount();
+  return [
+    open === 0
+      ? 'No order is open.'
+      : `${counted(open, 'order')} still open will be listed as not collected.`,
+    owed === 0 ? 'Nothing is owed.' : `${amount(owed)} is still owed.`,
+  ].join(' ');
+}
+
+function Question({
+  close,
+  onDismiss,
+}: {
+  close: ReturnType<typeof useWrite>;
+  onDismiss: () => void;
+}) {
+  return (
+    <Confirm
+      title="Close the day?"
+      detail={`${useLooseEnds()}\n\nA closed day can't be changed or opened again.`}
+      yes={{ label: 'Close day', ...close }}
+      no="Keep it open"
+      onDismiss={onDismiss}
+    />
+  );
+}
+
+export function CloseDay({ day }: { day: Day }) {
+  const [asking, setAsking] = useState(false);
+  const close = useWrite(async () => {
+    try {
+      // The id keeps a late tap from closing the next day.
+      await device.api.day.close({ day_id: day.id });
+      router.replace({ pathname: '/admin/reports', params: { day: day.id } });
+    } finally {
+      setAsking(false);
+    }
+  });
+  return (
+    <>
+      <Button label="Close day" disabled={close.disabled} onPress={() => setAsking(true)} />
+      {asking && <Question close={close} onDismiss={() => setAsking(false)} />}
+    </>
+  );
+}

@@ -1,0 +1,141 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { counted, type MenuItem } from '@kitchen/core';
+import type { FlashListRef } from '@shopify/flash-list';
+import { useRef } from 'react';
+import { useController, useForm, type Control } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+import type * as z from 'zod';
+
+import { Button } from '@/components/button';
+import { Field, Problem } from '@/components/field';
+import { Note } from '@/components/note';
+import { useAmount, useDay } from '@/hooks/use-day';
+import { useExit } from '@/hooks/use-exit';
+import { useLayout } from '@/hooks/use-layout';
+import { useMenu } from '@/hooks/use-read';
+import { useWrite } from '@/hooks/use-write';
+import { inUse, OpenDayForm } from '@/lib/admin-forms';
+import { device } from '@/stores/this-device';
+import { tell } from '@/stores/toast';
+import { space, widths } from '@/theme/tokens';
+
+import { AfterRead, FormScreen } from '../parts/form-screen';
+import { byStation, GroupedList, type Entry } from '../parts/grouped-list';
+import { Row } from '../parts/rows';
+
+const PLACE = { title: 'Starting counts', home: '/admin' } as const;
+
+interface CountProps {
+  control: Control<z.input<typeof OpenDayForm>, unknown, z.output<typeof OpenDayForm>>;
+  item: MenuItem;
+  onNext: () => void;
+}
+
+function CountRow({ control, item, onNext }: CountProps) {
+  const amount = useAmount();
+  const {
+    field: { ref, value, onChange },
+    fieldState: { error },
+  } = useController({ control, name: item.id });
+  return (
+    <>
+      <Row title={item.name} detail={item.price_cents ? amount(item.price_cents) : 'Free'}>
+        <Field
+          bare
+          ref={ref}
+          label={`Starting count of ${item.name}`}
+          placeholder="0"
+          value={value ?? ''}
+          onChangeText={onChange}
+          aria-invalid={error !== undefined}
+          inputMode="numeric"
+          returnKeyType="next"
+          blurOnSubmit={false}
+          onSubmitEditing={onNext}
+          selectTextOnFocus
+          style={styles.count}
+        />
+      </Row>
+      {error?.message && <Problem>{error.message}</Problem>}
+    </>
+  );
+}
+
+function Counts({ items }: { items: MenuItem[] }) {
+  const { gutter } = useLayout();
+  const stations = useDay((snapshot) => snapshot.stations);
+  const isOpen = useDay(({ day }) => day !== null);
+  const list = useRef<FlashListRef<Entry>>(null);
+  const form = useForm({
+    resolver: zodResolver(OpenDayForm),
+    defaultValues: Object.fromEntries(items.map(({ id }) => [id, ''])),
+  });
+  const { isDirty, isSubmitting } = form.formState;
+  const exit = useExit(PLACE.home, isDirty && !isOpen);
+
+  const entries: Entry[] = byStation(stations, items, (item) => (
+    <CountRow control={form.control} item={item} onNext={() => focusAfter(item.id)} />
+  ));
+  const rows = entries.filter(({ kind }) => kind === 'row');
+
+  function focusAfter(id: string) {
+    const next = rows[rows.findIndex((row) => row.id === id) + 1];
+    if (next) form.setFocus(next.id);
+  }
+
+  // The row may be far off screen, where a windowed list has not drawn it.
+  async function showFirstProblem() {
+    const index = entries.findIndex(({ id }) => form.getFieldState(id).invalid);
+    await list.current?.scrollToIndex({ index, viewPosition: 0.5 });
+  }
+
+  async function openWith(counts: Record<string, number>) {
+    if (!isDirty && rows[0]) {
+      form.setError(rows[0].id, { message: 'Type how many plates are ready' });
+      return showFirstProblem();
+    }
+    await device.api.day.open({
+      counts: items.map(({ id }) => ({ menu_item_id: id, qty: counts[id] ?? 0 })),
+    });
+    tell('good', 'The day is open. The Counter can take orders.');
+    exit.saved();
+  }
+
+  const open = useWrite(() => form.handleSubmit(openWith, showFirstProblem)());
+
+  return (
+    <FormScreen
+      title={PLACE.title}
+      summary={`${counted(items.length, 'item')} · An empty count starts at 0`}
+      exit={exit}
+    >
+      <View style={styles.form}>
+        <GroupedList ref={list} data={entries} />
+        <View style={[styles.footer, { paddingHorizontal: gutter }]}>
+          {isOpen && !isSubmitting ? (
+            <>
+              <Note tone="notice">A day is now open. Check its counts in Day.</Note>
+              <Button look="main" label="Go to Day" onPress={exit.back} />
+            </>
+          ) : (
+            <Button look="main" label="Open day" {...open} />
+          )}
+        </View>
+      </View>
+    </FormScreen>
+  );
+}
+
+export function OpenDay() {
+  return (
+    <AfterRead {...PLACE} read={useMenu()} what="the menu">
+      {(menu) => <Counts items={inUse(menu)} />}
+    </AfterRead>
+  );
+}
+
+const styles = StyleSheet.create({
+  form: { flex: 1, maxWidth: widths.form + 2 * space[24] },
+  count: { width: 104 },
+  footer: { gap: space[8], paddingVertical: space[8] },
+});

@@ -1,0 +1,31 @@
+import { StyleSheet, View } from 'react-native';
+
+import { Icon } from '@/components/icon';
+import { Text } from '@/components/text';
+import { useDay } from '@/hooks/use-day';
+import { reachOf } from '@/lib/reach';
+import { space, tones } from '@/theme/tokens';
+
+const WORDS = {
+  'this computer': "Tracking links open only on the server's own computer.",
+  'same Wi-Fi': 'Customers can follow their order only on the same Wi-Fi as the server.',
+};
+
+/** Quieter than a Note, since many kitchens run this way on purpose and see it every day. */
+export function ReachNote() {
+  const reach = useDay(({ public_url }) => (public_url ? reachOf(public_url) : 'anywhere'));
+  if (reach === 'anywhere') return null;
+  return (
+    <View style={styles.note}>
+      <Icon name="information-circle" size={20} color={tones.notice.ink} />
+      <Text kind="small" color={tones.notice.ink} style={styles.words}>
+        {WORDS[reach]} For mobile data, the server needs a public address.
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  note: { flexDirection: 'row', gap: space[8] },
+  words: { flex: 1 },
+});

@@ -1,0 +1,87 @@
+import { counted, nameKey, type Day } from '@kitchen/core';
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '@/components/button';
+import { SearchBox } from '@/components/field';
+import { Note } from '@/components/note';
+import { Text } from '@/components/text';
+import { useAmount, useDay } from '@/hooks/use-day';
+import { useMenu } from '@/hooks/use-read';
+import { useServerTime } from '@/hooks/use-server-time';
+import { inUse } from '@/lib/admin-forms';
+import { dateInWords, kitchenDate } from '@/lib/clock-time';
+import { colors, space } from '@/theme/tokens';
+
+import { byStation, group, GroupedList } from '../parts/grouped-list';
+import { Row } from '../parts/rows';
+import { SectionScreen } from '../parts/section-screen';
+import { CloseDay } from './close-day';
+import { ReachNote } from './reach-note';
+import { StockRow } from './stock-row';
+
+/** More than a few screens of rows. */
+const SEARCH_FROM_ITEMS = 13;
+
+function Takings() {
+  const { orders, paid_cents, owed_cents } = useDay(({ totals }) => totals);
+  const amount = useAmount();
+  return `${counted(orders, 'order')} · Paid ${amount(paid_cents)} · Owed ${amount(owed_cents)}`;
+}
+
+function EarlierDateNote({ day }: { day: Day }) {
+  const timeZone = useDay(({ kitchen }) => kitchen.time_zone);
+  const isEarlier = useServerTime((now) => day.business_date < kitchenDate(now, timeZone));
+  if (!isEarlier) return null;
+  const began = `This day began on ${dateInWords(day.business_date)}.`;
+  return <Note tone="warning">{`${began} Close it to start a new one.`}</Note>;
+}
+
+/** The open day's stock, live. */
+export function Today({ day }: { day: Day }) {
+  const stations = useDay((snapshot) => snapshot.stations);
+  const items = useDay((snapshot) => snapshot.items);
+  const menu = useMenu().data ?? [];
+  const [sought, setSought] = useState('');
+
+  const isSought = ({ name }: { name: string }) => nameKey(name).includes(nameKey(sought));
+  const onSale = new Set(items.map((item) => item.menu_item_id));
+  const missing = inUse(menu).filter((item) => !onSale.has(item.id));
+  const entries = [
+    ...byStation(stations, items.filter(isSought), (item) => <StockRow item={item} />),
+    ...group('On the menu, but not in this day', missing.filter(isSought), ({ id, name }) => (
+      <Row title={name}>
+        <Button
+          label="Add to today"
+          spoken={`Add to today: ${name}`}
+          onPress={() => router.navigate({ pathname: '/admin/add-to-day', params: { id } })}
+        />
+      </Row>
+    )),
+  ];
+
+  return (
+    <SectionScreen title="Day" summary={<Takings />} actions={<CloseDay day={day} />}>
+      <GroupedList
+        data={entries}
+        ListHeaderComponent={
+          <View style={styles.above}>
+            <EarlierDateNote day={day} />
+            <ReachNote />
+            {items.length >= SEARCH_FROM_ITEMS && (
+              <SearchBox label="Find an item" value={sought} onChangeText={setSought} />
+            )}
+          </View>
+        }
+        ListEmptyComponent={
+          <Text color={colors.secondary} style={styles.above}>
+            {sought ? 'No item has that name.' : 'Nothing is on sale. Add an item in Menu.'}
+          </Text>
+        }
+      />
+    </SectionScreen>
+  );
+}
+
+const styles = StyleSheet.create({ above: { gap: space[8], paddingTop: space[12] } });

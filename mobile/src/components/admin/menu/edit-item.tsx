@@ -1,0 +1,130 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { plainAmount, typedPrice, type MenuItem } from '@kitchen/core';
+import { Controller, useForm, useWatch } from 'react-hook-form';
+
+import { Button } from '@/components/button';
+import { BoundField } from '@/components/field';
+import { Column } from '@/components/frame/screen';
+import { Note } from '@/components/note';
+import { useAmount, useDay } from '@/hooks/use-day';
+import { useExit } from '@/hooks/use-exit';
+import { useMenu, type MenuRead } from '@/hooks/use-read';
+import { useSave } from '@/hooks/use-save';
+import { useWrite } from '@/hooks/use-write';
+import { inUse, menuItemForm, touched } from '@/lib/admin-forms';
+import { byId } from '@/lib/lookup';
+import { device } from '@/stores/this-device';
+import { tell } from '@/stores/toast';
+
+import { AfterRead, FormButtons, FormScreen, NothingToEdit } from '../parts/form-screen';
+import { Labelled } from '../parts/labelled';
+import { StationChoice } from './station-choice';
+
+const HOME = '/admin/menu';
+
+interface Props {
+  title: string;
+  menu: MenuItem[];
+  item?: MenuItem;
+  taking: MenuRead['taking'];
+}
+
+function ItemForm({ title, menu, item, taking }: Props) {
+  const currency = useDay(({ kitchen }) => kitchen.currency);
+  const stations = inUse(useDay((snapshot) => snapshot.stations));
+  const dayIsOpen = useDay(({ day }) => day !== null);
+  const isInToday = useDay(({ items }) => items.some((today) => today.menu_item_id === item?.id));
+  const amount = useAmount();
+  const form = useForm({
+    resolver: zodResolver(menuItemForm({ currency, menu, stations }, item)),
+    defaultValues: {
+      name: item?.name ?? '',
+      price_cents: item ? plainAmount(item.price_cents, currency) : '',
+      station_id: item?.station_id ?? (stations.length === 1 ? stations[0]?.id : undefined) ?? '',
+    },
+  });
+  const { control } = form;
+  const { isDirty, dirtyFields } = form.formState;
+  const { data: cents } = typedPrice(currency).safeParse(
+    useWatch({ control, name: 'price_cents' }),
+  );
+  const exit = useExit(HOME, isDirty);
+  const { add, update } = device.api.menu;
+
+  const save = useSave(form, async (values) => {
+    if (!item) {
+      const { id } = await taking(add(values));
+      return exit.saved(dayIsOpen ? { pathname: '/admin/add-to-day', params: { id } } : undefined);
+    }
+    const changes = touched(values, dirtyFields);
+    if (changes || item.archived) {
+      await taking(update(item.id, { ...changes, ...(item.archived && { archived: false }) }));
+    }
+    exit.saved();
+  });
+  const saveAndStay = useSave(form, async (values) => {
+    await taking(add(values));
+    tell('good', `Added ${values.name}`);
+    form.reset(
+      { name: '', price_cents: '', station_id: values.station_id },
+      { keepFieldsRef: true },
+    );
+    form.setFocus('name');
+  });
+  const archive = useWrite(async () => {
+    if (item) await taking(update(item.id, { archived: true }));
+    exit.saved();
+  });
+
+  return (
+    <FormScreen title={title} summary={item?.archived && 'Archived'} exit={exit}>
+      <Column>
+        {isInToday && <Note tone="notice">A change here applies from the next day.</Note>}
+        <BoundField
+          control={control}
+          name="name"
+          label="Item name"
+          autoFocus={!item}
+          returnKeyType="next"
+          onSubmitEditing={() => form.setFocus('price_cents')}
+        />
+        <BoundField
+          control={control}
+          name="price_cents"
+          label={`Price in ${currency}`}
+          hint={cents ? `${amount(cents)} a plate` : '0 makes it free'}
+          inputMode="decimal"
+        />
+        <Controller
+          control={control}
+          name="station_id"
+          render={({ field: { value, onChange }, fieldState: { error } }) => (
+            <Labelled label="Station" hint="Its orders go to this board." problem={error?.message}>
+              <StationChoice stations={stations} value={value} onChange={onChange} />
+            </Labelled>
+          )}
+        />
+        <FormButtons>
+          <Button look="main" label={item?.archived ? 'Restore' : 'Save'} {...save} />
+          {!item && !dayIsOpen && <Button label="Save and add another" {...saveAndStay} />}
+          {item?.archived === false && <Button label="Archive" {...archive} />}
+        </FormButtons>
+      </Column>
+    </FormScreen>
+  );
+}
+
+/** A new menu item, unless an id is given. */
+export function EditItem({ id }: { id?: string }) {
+  const read = useMenu();
+  const title = id ? 'Edit item' : 'New item';
+  return (
+    <AfterRead title={title} home={HOME} read={read} what="the menu">
+      {(menu) => {
+        const item = id ? byId(menu, id) : undefined;
+        if (id && !item) return <NothingToEdit title={title} home={HOME} why="No such item" />;
+        return <ItemForm key={id} title={title} menu={menu} item={item} taking={read.taking} />;
+      }}
+    </AfterRead>
+  );
+}

@@ -1,0 +1,72 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm } from 'react-hook-form';
+
+import { Button } from '@/components/button';
+import { BoundField } from '@/components/field';
+import { Column } from '@/components/frame/screen';
+import { useDay } from '@/hooks/use-day';
+import { useExit } from '@/hooks/use-exit';
+import { enterPresses, useSave } from '@/hooks/use-save';
+import { KitchenForm, touched } from '@/lib/admin-forms';
+import { device } from '@/stores/this-device';
+import { tell } from '@/stores/toast';
+
+import { FormButtons, FormScreen } from '../parts/form-screen';
+
+export function EditKitchen() {
+  const { name, currency, time_zone } = useDay(({ kitchen }) => kitchen);
+  const form = useForm({
+    resolver: zodResolver(KitchenForm),
+    defaultValues: { name, currency, time_zone },
+  });
+  const { control } = form;
+  const { isDirty, dirtyFields } = form.formState;
+  const exit = useExit('/admin/menu', isDirty);
+  const save = useSave(
+    form,
+    async (values) => {
+      const changes = touched(values, dirtyFields);
+      const saved = changes && (await device.api.kitchen.update(changes));
+      if (saved && saved.currency !== currency) {
+        tell(
+          'warning',
+          `Prices are now in ${saved.currency}. They were not converted: check each.`,
+        );
+      }
+      exit.saved();
+    },
+    { currency_fixed: 'currency' },
+  );
+
+  return (
+    <FormScreen title="Kitchen" exit={exit}>
+      <Column>
+        <BoundField
+          control={control}
+          name="name"
+          label="Kitchen name"
+          hint="Customers see it on their tracking page."
+          autoCapitalize="words"
+        />
+        <BoundField
+          control={control}
+          name="currency"
+          label="Currency"
+          hint="Three letters, such as INR. The first order fixes it."
+          autoCapitalize="characters"
+        />
+        <BoundField
+          control={control}
+          name="time_zone"
+          label="Time zone"
+          hint="Such as Asia/Kolkata. Dates and reports follow it."
+          autoCapitalize="none"
+          {...enterPresses(save)}
+        />
+        <FormButtons>
+          <Button look="main" label="Save" {...save} />
+        </FormButtons>
+      </Column>
+    </FormScreen>
+  );
+}

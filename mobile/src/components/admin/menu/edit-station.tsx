@@ -1,0 +1,76 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { Station } from '@kitchen/core';
+import { useForm } from 'react-hook-form';
+
+import { Button } from '@/components/button';
+import { BoundField } from '@/components/field';
+import { Column } from '@/components/frame/screen';
+import { useDay } from '@/hooks/use-day';
+import { useExit } from '@/hooks/use-exit';
+import { enterPresses, useSave } from '@/hooks/use-save';
+import { useWrite } from '@/hooks/use-write';
+import { stationForm } from '@/lib/admin-forms';
+import { byId } from '@/lib/lookup';
+import { device } from '@/stores/this-device';
+import { tell } from '@/stores/toast';
+
+import { FormButtons, FormScreen, NothingToEdit } from '../parts/form-screen';
+
+const HOME = '/admin/menu';
+
+function StationForm({ stations, station }: { stations: Station[]; station?: Station }) {
+  const form = useForm({
+    resolver: zodResolver(stationForm(stations, station)),
+    defaultValues: { name: station?.name ?? '' },
+  });
+  const exit = useExit(HOME, form.formState.isDirty);
+  const { add, update } = device.api.stations;
+
+  const save = useSave(form, async (values) => {
+    const restored = station?.archived && { archived: false };
+    await (station ? update(station.id, { ...values, ...restored }) : add(values));
+    exit.saved();
+  });
+  const saveAndStay = useSave(form, async (values) => {
+    await add(values);
+    tell('good', `Added ${values.name}`);
+    form.reset();
+  });
+  const archive = useWrite(async () => {
+    if (station) await update(station.id, { archived: true });
+    exit.saved();
+  });
+
+  return (
+    <FormScreen
+      title={station ? 'Edit station' : 'New station'}
+      summary={station?.archived ? 'Archived' : 'Each station has its own board'}
+      exit={exit}
+    >
+      <Column>
+        <BoundField
+          control={form.control}
+          name="name"
+          label="Station name"
+          hint="Such as Tandoor, Curry or Drinks. A small stall needs only one."
+          autoCapitalize="words"
+          autoFocus={!station}
+          {...enterPresses(save)}
+        />
+        <FormButtons>
+          <Button look="main" label={station?.archived ? 'Restore' : 'Save'} {...save} />
+          {!station && <Button label="Save and add another" {...saveAndStay} />}
+          {station?.archived === false && <Button label="Archive" {...archive} />}
+        </FormButtons>
+      </Column>
+    </FormScreen>
+  );
+}
+
+/** A new station, unless an id is given. */
+export function EditStation({ id }: { id?: string }) {
+  const stations = useDay((snapshot) => snapshot.stations);
+  const station = id ? byId(stations, id) : undefined;
+  if (id && !station) return <NothingToEdit title="Station" home={HOME} why="No such station" />;
+  return <StationForm key={id} stations={stations} station={station} />;
+}

@@ -1,0 +1,139 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { ROLE_WORDS, type Role, type Staff } from '@kitchen/core';
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { Controller, useForm } from 'react-hook-form';
+
+import { Button } from '@/components/button';
+import { Choice } from '@/components/choice';
+import { Confirm } from '@/components/confirm';
+import { BoundField } from '@/components/field';
+import { Column } from '@/components/frame/screen';
+import { Note } from '@/components/note';
+import { useSignedInStaff } from '@/hooks/use-day';
+import { useExit } from '@/hooks/use-exit';
+import { useStaffList } from '@/hooks/use-read';
+import { enterPresses, useSave } from '@/hooks/use-save';
+import { useWrite } from '@/hooks/use-write';
+import { staffForm, touched } from '@/lib/admin-forms';
+import { device } from '@/stores/this-device';
+import { tell } from '@/stores/toast';
+
+import { FormButtons, FormScreen } from '../parts/form-screen';
+import { Labelled } from '../parts/labelled';
+import { STAFF_HOME, WithPerson, type PersonProps } from './with-person';
+
+const JOBS: Record<Role, string> = {
+  counter: 'Takes orders and payments.',
+  station: "Cooks from a station's board.",
+  pickup: 'Hands orders over.',
+  admin: 'Runs the day, the menu and the staff, and can do every other job.',
+};
+
+function Disable({ person, taking, onDone }: PersonProps & { onDone: () => void }) {
+  const [asking, setAsking] = useState(false);
+  const disable = useWrite(async () => {
+    try {
+      await taking(device.api.staff.update(person.id, { active: false }));
+      tell('good', `${person.name} is disabled and signed out`);
+      onDone();
+    } finally {
+      setAsking(false);
+    }
+  });
+  return (
+    <>
+      <Button label="Disable" disabled={disable.disabled} onPress={() => setAsking(true)} />
+      {asking && (
+        <Confirm
+          title={`Disable ${person.name}?`}
+          detail="They are signed out of every device at once, and can't sign in until an admin enables them."
+          yes={{ label: 'Disable', ...disable }}
+          no="Keep active"
+          onDismiss={() => setAsking(false)}
+        />
+      )}
+    </>
+  );
+}
+
+function PersonForm({ person, taking }: { person?: Staff } & Pick<PersonProps, 'taking'>) {
+  const isMe = useSignedInStaff()?.staffId === person?.id;
+  const form = useForm({
+    resolver: zodResolver(staffForm(!person)),
+    defaultValues: { name: person?.name ?? '', role: person?.role ?? 'counter', pin: '' },
+  });
+  const { control } = form;
+  const { isDirty, dirtyFields } = form.formState;
+  const exit = useExit(STAFF_HOME, isDirty);
+  const isDisabled = person?.active === false;
+  const { add, update } = device.api.staff;
+
+  const save = useSave(
+    form,
+    async (values) => {
+      const changes = touched(values, dirtyFields);
+      if (!person) await taking(add(values));
+      else if (isDisabled) await taking(update(person.id, { ...changes, active: true }));
+      else if (changes) await taking(update(person.id, changes));
+      exit.saved();
+    },
+    { name_taken: 'name', last_admin: 'role' },
+  );
+
+  return (
+    <FormScreen title={person?.name ?? 'New staff'} summary={isDisabled && 'Disabled'} exit={exit}>
+      <Column>
+        <BoundField
+          control={control}
+          name="name"
+          label="Name"
+          hint="They tap it on Sign-in."
+          autoCapitalize="words"
+          autoFocus={!person}
+        />
+        <Controller
+          control={control}
+          name="role"
+          render={({ field: { value, onChange }, fieldState: { error } }) => (
+            <Labelled label="Role" hint={JOBS[value]} problem={error?.message}>
+              <Choice spoken="Role" options={ROLE_WORDS} value={value} onChange={onChange} />
+            </Labelled>
+          )}
+        />
+        {!person && (
+          <BoundField
+            control={control}
+            name="pin"
+            label="PIN"
+            hint="4 to 6 digits. Tell them now: it can't be shown again."
+            inputMode="numeric"
+            {...enterPresses(save)}
+          />
+        )}
+        <FormButtons>
+          <Button look="main" label={isDisabled ? 'Enable' : 'Save'} {...save} />
+          {person && (
+            <Button
+              label="Reset PIN"
+              onPress={() => router.replace({ pathname: '/admin/pin', params: { id: person.id } })}
+            />
+          )}
+          {person?.active && <Disable person={person} taking={taking} onDone={exit.saved} />}
+        </FormButtons>
+        {person?.active && dirtyFields.role && (
+          <Note tone="notice">{`A new role signs ${isMe ? 'you' : 'them'} out of every device.`}</Note>
+        )}
+      </Column>
+    </FormScreen>
+  );
+}
+
+export function NewPerson() {
+  const { taking } = useStaffList();
+  return <PersonForm taking={taking} />;
+}
+
+export function EditPerson({ id }: { id: string }) {
+  return <WithPerson id={id}>{(found) => <PersonForm key={id} {...found} />}</WithPerson>;
+}

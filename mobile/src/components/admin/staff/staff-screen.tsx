@@ -1,0 +1,85 @@
+import { ROLE_WORDS, type Staff } from '@kitchen/core';
+import { router } from 'expo-router';
+
+import { Button } from '@/components/button';
+import { Pill } from '@/components/pill';
+import { useDay, useSignedInStaff } from '@/hooks/use-day';
+import { useLayout } from '@/hooks/use-layout';
+import { useStaffList } from '@/hooks/use-read';
+import { useServerTime } from '@/hooks/use-server-time';
+import { clockTime } from '@/lib/clock-time';
+
+import { group, GroupedList } from '../parts/grouped-list';
+import { Loaded } from '../parts/loaded';
+import { LinkRow } from '../parts/rows';
+import { SectionScreen } from '../parts/section-screen';
+import { AppQr } from './app-qr';
+
+function LockPill({ until }: { until: string }) {
+  const timeZone = useDay(({ kitchen }) => kitchen.time_zone);
+  const isLocked = useServerTime((now) => now < Date.parse(until));
+  return isLocked && <Pill tone="bad">{`Locked until ${clockTime(until, timeZone)}`}</Pill>;
+}
+
+function PersonRow({ person }: { person: Staff }) {
+  const { id, name, role, active, locked_until } = person;
+  const isMe = useSignedInStaff()?.staffId === id;
+  return (
+    <LinkRow
+      testID={`person-${name}`}
+      title={name}
+      detail={isMe ? `${ROLE_WORDS[role]} · You` : ROLE_WORDS[role]}
+      to={{ pathname: '/admin/person', params: { id } }}
+    >
+      {!active && <Pill tone="inactive">Disabled</Pill>}
+      {active && locked_until && <LockPill until={locked_until} />}
+    </LinkRow>
+  );
+}
+
+export function StaffScreen() {
+  const { twoPanes } = useLayout();
+  const staff = useStaffList();
+  const byName = [...(staff.data ?? [])].sort((a, b) => a.name.localeCompare(b.name));
+  const active = byName.filter((person) => person.active);
+  const disabled = byName.filter((person) => !person.active);
+  const drawPerson = (person: Staff) => <PersonRow person={person} />;
+  const summary =
+    active.length > 1 ? `${active.length} people can sign in` : 'Only you can sign in';
+
+  return (
+    <SectionScreen
+      title="Staff"
+      summary={staff.data && summary}
+      actions={
+        <Button
+          look="main"
+          tall={false}
+          label="Add staff"
+          onPress={() => router.navigate('/admin/person')}
+        />
+      }
+      beside={<AppQr />}
+    >
+      <Loaded read={staff} what="the staff">
+        {() => (
+          <GroupedList
+            data={[
+              ...group('Active', active, drawPerson),
+              ...group('Disabled', disabled, drawPerson),
+            ]}
+            ListHeaderComponent={
+              twoPanes ? null : (
+                <LinkRow
+                  title="Show the app's QR code"
+                  detail="Opens the app on a volunteer's phone"
+                  to="/admin/app-qr"
+                />
+              )
+            }
+          />
+        )}
+      </Loaded>
+    </SectionScreen>
+  );
+}

@@ -1,0 +1,2 @@
+/** A phone app has no tab to close or reload. */
+export const useUnloadQuestion: (ask: boolean) => void = () => {};

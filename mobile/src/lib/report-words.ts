@@ -1,0 +1,42 @@
+import type { Day, DayItem, Slot } from '@kitchen/core';
+
+import { clockTime } from './clock-time';
+
+export const NO_FIGURE = '—';
+
+const SLOT_MS = 15 * 60_000;
+
+export function toOneDecimal(figure: number): number {
+  return Math.round(figure * 10) / 10;
+}
+
+export function percentInWords(percent: number | null): string {
+  return percent === null ? NO_FIGURE : `${toOneDecimal(percent)}%`;
+}
+
+/** `45 s`, `4 min 30 s`, `1 h 5 min` */
+export function waitInWords(seconds: number | undefined): string {
+  if (seconds === undefined) return NO_FIGURE;
+  const whole = Math.round(seconds);
+  if (whole < 60) return `${whole} s`;
+  const minutes = Math.floor(whole / 60);
+  if (minutes < 60) return `${minutes} min ${whole % 60} s`;
+  return `${Math.floor(minutes / 60)} h ${minutes % 60} min`;
+}
+
+export function slotInWords({ starts_at }: Slot, timeZone: string): string {
+  const ends = Date.parse(starts_at) + SLOT_MS;
+  return `${clockTime(starts_at, timeZone)} – ${clockTime(ends, timeZone)}`;
+}
+
+/** What tells lunch from dinner on one date. */
+export function hoursInWords({ opened_at, closed_at }: Day, timeZone: string): string {
+  const opened = clockTime(opened_at, timeZone);
+  return closed_at ? `${opened} – ${clockTime(closed_at, timeZone)}` : `Open since ${opened}`;
+}
+
+/** `Start 20 · Restocked 5 · Sold 15 · Waste 5` */
+export function stockInWords({ start_qty, restocked, sold, wasted }: DayItem): string {
+  const added = restocked > 0 ? ` · Restocked ${restocked}` : '';
+  return `Start ${start_qty}${added} · Sold ${sold} · Waste ${wasted}`;
+}
