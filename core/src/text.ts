@@ -6,8 +6,9 @@ const INVISIBLE = /[\u00ad\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g;
 
 /** Typed text as the app reads numbers from it: trimmed, with `੧੨` and `１２` as `12`. */
 export function withPlainDigits(typed: string): string {
+  // Raised digits and fractions stay as they are, or `2²` would be read as 22.
   return typed
-    .normalize('NFKC')
+    .replace(/\P{No}+/gu, (run) => run.normalize('NFKC'))
     .replace(INVISIBLE, '')
     .replace(/[\u0660-\u0d6f]/g, (character) => {
       const code = character.charCodeAt(0);

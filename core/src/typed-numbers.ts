@@ -13,6 +13,10 @@ const WHOLE = /^(?:\d+|[1-9]\d{0,2}([,. '’])(?:\d{2,3}\1)*\d{3})$/;
 
 const digitsOf = (text: string) => text.replace(/\D/g, '');
 
+/** Arabic keyboards have their own decimal and thousands marks. */
+const plain = (typed: string) =>
+  withPlainDigits(typed).replaceAll('\u066b', '.').replaceAll('\u066c', ',');
+
 function withoutCurrency(text: string, currency: string): string {
   const sign = `(?:${currency}|rs\\.?|रु\\.?|ਰੁ\\.?|[a-z]{0,2}\\$|[£¥৳฿\\u20a0-\\u20c0])`;
   return text
@@ -22,13 +26,13 @@ function withoutCurrency(text: string, currency: string): string {
 
 function readPrice(typed: string, currency: string): Reading {
   const digits = minorDigits(currency);
-  const text = withoutCurrency(withPlainDigits(typed), currency);
+  const text = withoutCurrency(plain(typed), currency);
   if (text.toLowerCase() === 'free') return { value: 0 };
   if (/^[-−]/.test(text)) return { problem: 'A price cannot be below 0' };
 
   // One mark before exactly three digits is a thousands mark to some people and a decimal mark
   // to others. Only the forms that the currency itself is written in are safe to read.
-  const loneMark = /^[1-9]\d{0,2}([.,])\d{3}$/.exec(text)?.[1];
+  const loneMark = /^0*[1-9]\d{0,2}([.,])\d{3}$/.exec(text)?.[1];
   const usualMark = digits === 0 ? ',' : digits === 3 ? '.' : undefined;
   if (loneMark && loneMark !== usualMark) {
     const decimals = digits === 0 ? 'no decimals' : `at most ${digits} decimals`;
@@ -53,7 +57,7 @@ function readPrice(typed: string, currency: string): Reading {
 }
 
 function readCount(typed: string): Reading {
-  const text = withPlainDigits(typed).replace(/^\+\s*/, '');
+  const text = plain(typed).replace(/^\+\s*/, '');
   if (/^[1-9]\d{0,2}\.\d{3}$/.test(text)) {
     return { problem: `${text} can be read two ways. Type it without the dot` };
   }

@@ -41,7 +41,8 @@ function isTimeZone(timeZone: string): boolean {
   try {
     new Intl.DateTimeFormat('en', { timeZone });
     // Bare offsets pass on some runtimes only, and ignore daylight saving.
-    return /^[a-z]/i.test(timeZone);
+    // So do abbreviations, which also mislead: BST is read as Dhaka, not British Summer Time.
+    return /^(?:UTC$|GMT$|[a-z].{3})/i.test(timeZone);
   } catch {
     return false;
   }

@@ -1,0 +1,43 @@
+import { expect, test } from 'vitest';
+
+import { counted, nameKey, withPlainDigits } from './text';
+
+test.each([
+  ['੦੧੨੩੪੫੬੭੮੯', '0123456789'],
+  ['०१२३४५६७८९', '0123456789'],
+  ['٠٩ ۰۹ ০৯ ௦௯', '09 09 09 09'],
+  ['１２', '12'],
+  [' \u200e12\u200b\u00a0', '12'],
+  ['ਦਾਲ ੨', 'ਦਾਲ 2'],
+])('%j is read as %j', (typed, plain) => {
+  expect(withPlainDigits(typed)).toBe(plain);
+});
+
+test.each([
+  ['gurpreet ', 'Gurpreet'],
+  ['Asha  Devi', 'asha\u00a0devi'],
+  ['Jos\u00e9', 'JOSE\u0301'],
+  ['Straße', 'STRASSE'],
+  ['Οδυσσέας', 'ΟΔΥΣΣΈΑΣ'],
+  ['\u0a36ਾਮ', '\u0a38\u0a3cਾਮ'],
+  ['Ra\u200bvi', 'Ravi'],
+  ['Counter ੨', 'counter 2'],
+])('%j and %j are one name', (one, other) => {
+  expect(nameKey(one)).toBe(nameKey(other));
+});
+
+test.each([
+  ['Jose', 'José'],
+  ['ਦਾਲ', 'ਦਲ'],
+  ['Asha Devi', 'AshaDevi'],
+])('%j and %j are two names', (one, other) => {
+  expect(nameKey(one)).not.toBe(nameKey(other));
+});
+
+test('only one of a thing is singular', () => {
+  expect([0, 1, 2].map((count) => counted(count, 'order'))).toEqual([
+    '0 orders',
+    '1 order',
+    '2 orders',
+  ]);
+});
