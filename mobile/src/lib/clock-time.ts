@@ -30,11 +30,6 @@ export function plainDateTime(at: Moment, timeZone: string): string {
   return `${year}-${month}-${day} ${hour}:${minute}`;
 }
 
-/** The kitchen's date at that moment, written as a `business_date` is. */
-export function kitchenDate(at: Moment, timeZone: string): string {
-  return plainDateTime(at, timeZone).slice(0, 10);
-}
-
 /** `Wed, 6 Jan 2027`. A business date has no zone, so the device's must not shift it. */
 export function dateInWords(businessDate: string): string {
   const fields = { weekday: 'short', day: 'numeric', month: 'short', year: 'numeric' } as const;

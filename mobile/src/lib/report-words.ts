@@ -1,10 +1,8 @@
-import type { Day, DayItem, Slot } from '@kitchen/core';
+import { SLOT_MS, type Day, type DayItem, type Slot } from '@kitchen/core';
 
 import { clockTime } from './clock-time';
 
 export const NO_FIGURE = '—';
-
-const SLOT_MS = 15 * 60_000;
 
 export function toOneDecimal(figure: number): number {
   return Math.round(figure * 10) / 10;

@@ -1,4 +1,4 @@
-import { counted, nameKey, type Day } from '@kitchen/core';
+import { businessDate, counted, nameKey, type Day } from '@kitchen/core';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -11,7 +11,7 @@ import { useAmount, useDay } from '@/hooks/use-day';
 import { useMenu } from '@/hooks/use-read';
 import { useServerTime } from '@/hooks/use-server-time';
 import { inUse } from '@/lib/admin-forms';
-import { dateInWords, kitchenDate } from '@/lib/clock-time';
+import { dateInWords } from '@/lib/clock-time';
 import { colors, space } from '@/theme/tokens';
 
 import { byStation, group, GroupedList } from '../parts/grouped-list';
@@ -32,7 +32,7 @@ function Takings() {
 
 function EarlierDateNote({ day }: { day: Day }) {
   const timeZone = useDay(({ kitchen }) => kitchen.time_zone);
-  const isEarlier = useServerTime((now) => day.business_date < kitchenDate(now, timeZone));
+  const isEarlier = useServerTime((now) => day.business_date < businessDate(now, timeZone));
   if (!isEarlier) return null;
   const began = `This day began on ${dateInWords(day.business_date)}.`;
   return <Note tone="warning">{`${began} Close it to start a new one.`}</Note>;
