@@ -1,4 +1,6 @@
+const onlyUsedPaper = ['react-native-paper/babel', { mappings: require.resolve('./paper-files') }];
+
 module.exports = (api) => {
-  api.cache(true);
-  return { presets: ['babel-preset-expo'] };
+  const web = api.caller((caller) => caller?.platform === 'web');
+  return { presets: ['babel-preset-expo'], plugins: web ? [onlyUsedPaper] : [] };
 };

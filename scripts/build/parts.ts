@@ -1,12 +1,13 @@
 import { renameSync, rmSync } from 'node:fs';
 import path from 'node:path';
 
-import { build } from 'esbuild';
+import { build, type BuildOptions } from 'esbuild';
 
 import { dependencies } from '../../package.json';
 import { fromRoot, ROOT } from '../lib/paths';
 import { expoOptions, runTool } from '../lib/tools';
 import { precompress } from './precompress';
+import { writeWebFonts } from './web-fonts';
 
 export interface Part {
   title: string;
@@ -16,6 +17,11 @@ export interface Part {
   output: string;
   build: (output: string) => Promise<unknown>;
 }
+
+// The bundled CommonJS libraries require Node's own modules.
+const SERVER_PREAMBLE = `#!/usr/bin/env node
+import { createRequire as makeRequire } from 'node:module';
+const require = makeRequire(import.meta.url);`;
 
 const server: Part = {
   title: 'the server',
@@ -32,11 +38,17 @@ const server: Part = {
       target: 'node20',
       // The package depends only on what cannot be bundled: the native modules.
       external: [...Object.keys(dependencies), 'pg-native'],
-      // The bundled CommonJS libraries require Node's own modules.
-      banner: {
-        js: `import { createRequire as makeRequire } from 'node:module';\nconst require = makeRequire(import.meta.url);`,
-      },
+      banner: { js: SERVER_PREAMBLE },
     }),
+};
+
+export const trackingBundle: BuildOptions = {
+  absWorkingDir: ROOT,
+  entryPoints: ['tracking/src/live.tsx'],
+  bundle: true,
+  minify: true,
+  // Customers bring whatever phone they have.
+  target: 'es2017',
 };
 
 const tracking: Part = {
@@ -44,15 +56,7 @@ const tracking: Part = {
   sources: ['tracking/src'],
   output: 'dist/public/tracking/live.js',
   async build(outfile) {
-    await build({
-      absWorkingDir: ROOT,
-      entryPoints: ['tracking/src/live.tsx'],
-      outfile,
-      bundle: true,
-      minify: true,
-      // Customers bring whatever phone they have.
-      target: 'es2017',
-    });
+    await build({ ...trackingBundle, outfile });
     await precompress(path.dirname(outfile));
   },
 };
@@ -62,10 +66,18 @@ const app: Part = {
   sources: ['mobile/{app,src,assets,public}/**', 'mobile/*.{js,json}', 'mobile/app.config.ts'],
   output: 'dist/public/app/index.html',
   async build(page) {
+    const fonts = fromRoot('mobile/web-fonts');
+    await writeWebFonts(fonts);
+    const env = {
+      KITCHEN_WEB_PATH: '/app',
+      KITCHEN_WEB_FONTS: fonts,
+      NODE_ENV: 'production',
+      CI: '1',
+    };
     // Built aside, so that a running server keeps the old app until the new one is whole.
     const next = fromRoot('dist/.next-app');
     runTool('expo', ['export', '--platform', 'web', '--output-dir', next], {
-      ...expoOptions({ KITCHEN_WEB_PATH: '/app', NODE_ENV: 'production', CI: '1' }),
+      ...expoOptions(env),
       stdio: ['ignore', 'ignore', 'inherit'],
     });
     await precompress(next);
