@@ -94,13 +94,7 @@ interface SearchProps extends InputProps {
 export function SearchBox(props: SearchProps) {
   return (
     <View>
-      <Field
-        bare
-        returnKeyType="search"
-        selectTextOnFocus
-        contentStyle={styles.searchText}
-        {...props}
-      />
+      <Field bare returnKeyType="search" selectTextOnFocus contentStyle={SEARCH_TEXT} {...props} />
       <View style={styles.searchIcon}>
         <Icon name="search-outline" color={colors.secondary} />
       </View>
@@ -118,13 +112,14 @@ export function SearchBox(props: SearchProps) {
 }
 
 const HEIGHT = 48;
+// Paper sets its padding inline, which on the web a style sheet can't override.
+const SEARCH_TEXT = { paddingHorizontal: HEIGHT - space[4] };
 const beside = { position: 'absolute', top: 0, height: HEIGHT, justifyContent: 'center' } as const;
 
 const styles = StyleSheet.create({
   field: { gap: space[4] },
   input: { height: HEIGHT, fontSize: letterings.body.fontSize, backgroundColor: colors.softFill },
   outline: { borderRadius: corners.control },
-  searchText: { paddingLeft: HEIGHT - space[4], paddingRight: HEIGHT },
   searchIcon: { ...beside, left: space[12], pointerEvents: 'none' },
   clear: { ...beside, right: 0 },
 });

@@ -13,6 +13,8 @@ import type { CartControls } from '@/stores/cart';
 import { tell } from '@/stores/toast';
 import { colors, heights, letterings, space, tones } from '@/theme/tokens';
 
+const QTY_TEXT = { fontFamily: letterings.large.fontFamily, paddingHorizontal: 0 };
+
 const LineRow = memo(function LineRow({ cart, line }: { cart: CartControls; line: CartLine }) {
   const item = useDay(({ items }) => byId(items, line.day_item_id));
   const held = useCart(cart, (state) => state.held);
@@ -58,7 +60,7 @@ const LineRow = memo(function LineRow({ cart, line }: { cart: CartControls; line
           value={line.typed ?? String(line.qty)}
           onChangeText={(typed) => cart.typeQty(item.id, typed)}
           style={styles.qty}
-          contentStyle={styles.qtyText}
+          contentStyle={QTY_TEXT}
         />
         <IconButton outlined icon="add" spoken={`One more ${item.name}`} onPress={add} />
       </View>
@@ -99,10 +101,5 @@ const styles = StyleSheet.create({
   controls: { flexDirection: 'row', alignItems: 'center', gap: space[4] },
   words: { flex: 1, marginRight: space[4] },
   qty: { width: heights.control + space[8], height: heights.control, textAlign: 'center' },
-  qtyText: {
-    fontFamily: letterings.large.fontFamily,
-    fontSize: letterings.large.fontSize,
-    paddingHorizontal: 0,
-  },
   empty: { paddingVertical: space[12] },
 });

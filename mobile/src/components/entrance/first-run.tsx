@@ -14,6 +14,8 @@ import { deviceLocale } from '@/lib/device-locale';
 import { device } from '@/stores/this-device';
 import { colors, space, widths } from '@/theme/tokens';
 
+import { EntranceHeading } from './entrance-heading';
+
 const FirstRunForm = z
   .object({
     kitchen_name: field.name,
@@ -69,9 +71,7 @@ export function FirstRun({ needsCode, linkCode, onDone }: Props) {
 
   return (
     <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.form}>
-      <Text kind="title" role="heading">
-        Set up your kitchen
-      </Text>
+      <EntranceHeading title="Set up your kitchen" above="First run" />
       <Text color={colors.secondary}>
         You will be its first admin. Stations, the menu and volunteers come next.
       </Text>

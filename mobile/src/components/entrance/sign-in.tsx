@@ -13,6 +13,7 @@ import { device } from '@/stores/this-device';
 import { wordsFor } from '@/stores/toast';
 import { colors, heights, space, tones } from '@/theme/tokens';
 
+import { EntranceHeading } from './entrance-heading';
 import { PinPad } from './pin-pad';
 
 interface Props {
@@ -53,14 +54,7 @@ export function SignIn({ kitchenName, names, onNoReply }: Props) {
   return (
     <ScrollView contentContainerStyle={[styles.page, sideBySide && styles.sideBySide]}>
       <View style={[styles.who, sideBySide && styles.whoBeside]}>
-        <View>
-          <Text kind="strong" color={colors.actionText} numberOfLines={1}>
-            {kitchenName}
-          </Text>
-          <Text kind="title" role="heading">
-            Sign in
-          </Text>
-        </View>
+        <EntranceHeading title="Sign in" above={kitchenName} />
         {endedByServer && <Note tone="notice">You were signed out by an admin.</Note>}
         <ScrollView nestedScrollEnabled style={styles.nameList}>
           <View role="radiogroup" aria-label="Your name" style={styles.names}>
@@ -109,11 +103,14 @@ const styles = StyleSheet.create({
   who: { flex: 1, minHeight: 200, gap: space[8] },
   whoBeside: { height: 360 },
   nameList: { flexBasis: 0 },
-  names: { flexDirection: 'row', flexWrap: 'wrap', gap: space[8] },
+  names: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    rowGap: space[8],
+  },
   name: {
-    flexGrow: 1,
-    minWidth: '30%',
-    maxWidth: '100%',
+    width: '48.5%',
     minHeight: heights.control + space[4],
     justifyContent: 'center',
     paddingHorizontal: space[12],

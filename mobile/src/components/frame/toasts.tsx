@@ -1,7 +1,7 @@
 import { OverlayProvider } from '@gluestack-ui/overlay';
 import { createToastHook, ToastProvider } from '@gluestack-ui/toast';
 import { useEffect, type PropsWithChildren } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Note } from '@/components/note';
@@ -20,6 +20,7 @@ const useToast = createToastHook(Untouchable, Untouchable);
 function LatestToast() {
   const toasts = useToast();
   const insets = useSafeAreaInsets();
+  const width = Math.min(useWindowDimensions().width - 2 * space[8], widths.form);
   // The library allows for the status bar on iOS only.
   const marginTop = space[8] + (Platform.OS === 'ios' ? 0 : insets.top);
 
@@ -32,13 +33,13 @@ function LatestToast() {
           placement: 'top',
           duration: SHOWN_MS,
           render: () => (
-            <Note tone={toast.tone} style={[styles.toast, { marginTop }]}>
+            <Note tone={toast.tone} style={[styles.toast, { marginTop, width }]}>
               {toast.message}
             </Note>
           ),
         });
       }),
-    [toasts, marginTop],
+    [toasts, marginTop, width],
   );
   return null;
 }
@@ -55,10 +56,8 @@ export function Toasts({ children }: PropsWithChildren) {
 }
 
 const styles = StyleSheet.create({
-  untouchable: { pointerEvents: 'none', maxWidth: '100%' },
+  untouchable: { pointerEvents: 'none' },
   toast: {
-    maxWidth: widths.form,
-    marginHorizontal: space[12],
     paddingVertical: space[12],
     borderWidth: 1,
     boxShadow: shadows.raised,
