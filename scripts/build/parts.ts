@@ -63,7 +63,7 @@ const tracking: Part = {
 
 const app: Part = {
   title: 'the staff web app (the first time takes a minute or two)',
-  sources: ['mobile/{app,src,assets,public}/**', 'mobile/*.{js,json}', 'mobile/app.config.ts'],
+  sources: ['mobile/{app,src,assets,public}/**', 'mobile/*.{js,json,ts}'],
   output: 'dist/public/app/index.html',
   async build(page) {
     const fonts = fromRoot('mobile/web-fonts');
