@@ -7,6 +7,11 @@ const config = getDefaultConfig(__dirname);
 // On the web the address is compiled into a library, where Metro's cache would keep an old one.
 config.cacheVersion += process.env.KITCHEN_SERVER_URL ?? '';
 
+// The browser runs each module when it is first used, so a slow phone does not wait for them all.
+config.transformer.getTransformOptions = async (_entries, { platform }) => ({
+  transform: { experimentalImportSupport: true, inlineRequires: platform === 'web' },
+});
+
 /** What libraries import in case it is wanted, and the app never uses. */
 function isUnused(name, importer, platform) {
   return (

@@ -1,5 +1,5 @@
 // Draws the app's icons. Run `npm run icons` after a change, and commit the files that it writes.
-import { writeFileSync } from 'node:fs';
+import { readFileSync, writeFileSync } from 'node:fs';
 
 import { launchChromium } from './lib/chromium';
 import { fromRoot } from './lib/paths';
@@ -38,23 +38,28 @@ const PICTURES: [file: string, pixels: number, Drawing][] = [
   ['assets/icon.png', 1024, { scale: 1, ground: 'square' }],
   ['assets/adaptive-icon.png', 1024, { scale: 0.66 }],
   ['assets/splash.png', 512, { scale: 1.3, bowl: ORANGE, steam: '#B96E3F' }],
-  ['public/icons/favicon.png', 48, { scale: 1.15, ground: 'rounded' }],
   ['public/icons/apple-touch.png', 180, { scale: 1, ground: 'square' }],
   ['public/icons/192.png', 192, { scale: 1, ground: 'rounded' }],
   ['public/icons/512.png', 512, { scale: 1, ground: 'rounded' }],
   ['public/icons/maskable.png', 512, { scale: 0.85, ground: 'square' }],
 ];
 
-writeFileSync(fromRoot('mobile/public/icons/icon.svg'), draw({ scale: 1.1, ground: 'rounded' }));
-
 const browser = await launchChromium();
 const page = await browser.newPage();
-for (const [file, pixels, drawing] of PICTURES) {
+
+async function toPng(pixels: number, drawing: Drawing): Promise<Buffer> {
   await page.setViewportSize({ width: pixels, height: pixels });
   await page.setContent(`<style>* { margin: 0 } svg { display: block }</style>${draw(drawing)}`);
-  await page.screenshot({
-    path: fromRoot('mobile', file),
-    omitBackground: drawing.ground !== 'square',
-  });
+  return page.screenshot({ omitBackground: drawing.ground !== 'square' });
 }
+
+for (const [file, pixels, drawing] of PICTURES) {
+  writeFileSync(fromRoot('mobile', file), await toPng(pixels, drawing));
+}
+
+// The favicon goes inside the page, which spares every load a request.
+const favicon = (await toPng(32, { scale: 1.15, ground: 'rounded' })).toString('base64');
+const html = fromRoot('mobile/public/index.html');
+const link = /(?<=rel="icon"\s+href=")[^"]*/;
+writeFileSync(html, readFileSync(html, 'utf8').replace(link, `data:image/png;base64,${favicon}`));
 await browser.close();

@@ -14,7 +14,10 @@
     <meta name="apple-mobile-web-app-title" content="Kitchen" />
     <title>%WEB_TITLE%</title>
     <link rel="manifest" href="/app/manifest.webmanifest" />
-    <link rel="icon" href="/app/icons/favicon.png" />
+    <link
+      rel="icon"
+      href="data:image/png;base64,iVBORw0KGgoAAAANSUhEUgAAACAAAAAgCAYAAABzenr0AAAEG0lEQVR4nLxXbWxTVRh+zl23la2j3bow/GIrH2MKtRBEiQ7djAPrJ/uDJkhMiMbEHyZGxRh/AIbEGERDjE4zl/jBFBN0ISYWkAS3haBg44bMzYVlhY6Opmzr17pu7b2Hc+7Sjrvu3t4ujOfHvee897nv+5z3vPecewy4CX8/AXNMNL0FSjeyrgOE3IFbAUqH2bWb+Tsn0uin9X8gmHpEUo32x4u3EAnf3LKg6mp8gkRfqW2PudICOuqLt7LmcdxGCJL0FBdBOmtRSg3FPfMZ+d0NTjYgCUOnTiB3UJ8hPm4XWPCXswU3r6rBQx8dwuLlKxV267oNqGrcjkJredpWYlshc82ra6ANcmeysGi7wFqbsjAhTk4gv6QE9zifVdhHutzMD4GleiaYGJ/mLnM+h+wgmwysCrIKiA5dAU0mUGC2KOymZVXyPXTp/7QtNuxjIuIotJQiKwjqWAZIZTaeeWU1iCEfY70XZ4yCgNI1dkyOBBAPBNLmEtty5BmNjNuD7CCVgg4WSu+7X74Hb3JqZvXAAwXc52dx7RlcLRj0kMrWOiBNxhHs70vbJFGcbgjKMZTZHfJ0jfZcgB7oykBiPAKh0AhjmTVtiwwOYCo4Bqt9nZIbDsvTtWhJhR7X+gR4Xb+yIUsomFVYl1q/xeDRI0ruyd+mubMKVg2ko95E9RDzTSVIRCN6qDlxddUAh16HuXIVAgyLrVjqfIlVdzEWAuJEFNdc3yMZGZtbQEXDC7C9th8LCb6qDh9rTvcVRUiprnJQRczTB5qY0uQQQhR9hYD4tcuYLzwtH8C9ayMGPn9XkzfhG1QXEOo+w9OAXOH94SC8rQfktmVDnTpREhG6cEZdgDgeQqirU/X9oZ8O4c9GG8b+Opm2+dq+gufrvXK7+p0vUL75edX3R8/9DikeUxfA4T/RquqAv5wIXcd/e3YgfPEs/K7vMPDZ29PBdzehwrkTWvC7DmfYMhcitravb+qAaZUj0wObnv4Dr8N//DAE9qlK8XHZvPq9ZixpeBFa4IK739iSYc9citky2rtvp/zNZsolcpqXPrNrJvj7LVmDJ4LX0bt37uyoLsVmRy3WfnhUHulc8LZ+jCLbvbA+/DS0kAyP4N/d2xDt78pNAEdRZQ3W7D8C410rMB9E+tzoZfUyGbiqyhEoqF/tYexyH9yvPiKPNpVyPRBjEXia97A5b9AMzmMLhKJLyxkP7GnZh6s/N0EvfG1fwvvjJ/KPiRZ4bJYBbQEpiDllIKqLx2OTs3XGqikY/uF/11rkfHM5Kp7ckXWn5ELlHS88qsljX3SwAMn18s7Q+diiRirk/YLbCmnbo6djx+R1YHP7RBs/q/HjEhYa7KRMCd3Kg/OuYm88XQdLHjG9yUgPYmGO5+eL8qIHHziFUOrRDQAAAP//q3BaUQAAAAZJREFUAwCtIJrHv4DZ1QAAAABJRU5ErkJggg=="
+    />
     <link rel="apple-touch-icon" href="/app/icons/apple-touch.png" />
     <style id="expo-reset">
       html,
@@ -71,7 +74,6 @@
     <div id="root">
       <!-- The app replaces this when it starts. -->
       <div id="starting">
-        <img src="/app/icons/icon.svg" width="88" height="88" alt="" />
         <p>Loading…</p>
         <p class="slow">This is taking long. Check the Wi-Fi, then <a href="">try again</a>.</p>
         <noscript><p>This app needs JavaScript. Turn it on, then reload the page.</p></noscript>

@@ -18,11 +18,14 @@ const LETTERS = [
   [0x2000, 0x22ff],
 ] as const;
 
+// Hinting is half of a font's size, and does nothing on a phone's dense screen.
+const OPTIONS = { targetFormat: 'sfnt', noHinting: true } as const;
+
 /** Writes the app's fonts into `folder` with only the glyphs that it needs, for a browser's sake. */
 export async function writeWebFonts(folder: string): Promise<void> {
   async function write(font: string, codes: number[]) {
     const whole = await readFile(require.resolve(font));
-    const small = await subsetFont(whole, String.fromCodePoint(...codes), { targetFormat: 'sfnt' });
+    const small = await subsetFont(whole, String.fromCodePoint(...codes), OPTIONS);
     await writeFile(path.join(folder, path.basename(font)), small);
   }
 
