@@ -30,5 +30,9 @@ start(
 start(
   'expo',
   ['start', '--localhost', '--port', webPort],
-  expoOptions({ KITCHEN_SERVER_URL: `http://localhost:${process.env.PORT ?? 8080}` }),
+  expoOptions({
+    KITCHEN_SERVER_URL: `http://localhost:${process.env.PORT ?? 8080}`,
+    // Otherwise Expo downloads a debugger for phones.
+    EXPO_UNSTABLE_HEADLESS: '1',
+  }),
 );
