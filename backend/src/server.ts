@@ -70,7 +70,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
   const { settings, clock = systemClock, publicDir, log = console.error } = options;
   const reportFailure = failureReporter(log);
   const database = await openDatabase(settings, reportFailure);
-  const { db, backUpSoon } = database;
+  const { db, longReads, backUpSoon } = database;
 
   // Run from the last added to the first, whether the server stops or fails to start.
   const stops = [database.close];
@@ -83,7 +83,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
     const feed = new Feed(db, await lastSeq(db), reportFailure);
     const wake = () => void feed.wake();
     const write = new WritePath(database, clock, wake);
-    const context = { db, write, clock, backUpSoon };
+    const context = { db, longReads, write, clock, backUpSoon };
     await database.listen(wake);
     const live = startLive(context, feed, { ...TIMINGS, ...options.timings }, reportFailure);
     stops.push(live.stop, () => write.finished());

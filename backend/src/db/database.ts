@@ -3,6 +3,8 @@ import type { Db } from './tables';
 /** All that differs between SQLite and PostgreSQL. Queries and migrations are the same for both. */
 export interface Database {
   db: Db;
+  /** For a read that takes a while: writes carry on beside it. */
+  longReads: Db;
   /** Tells the other processes of a change, once the given transaction commits. */
   announce: (transaction: Db) => Promise<void>;
   /** Calls back whenever another process may have committed a change. */

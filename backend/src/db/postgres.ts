@@ -74,6 +74,7 @@ export async function openPostgres(
   let stopListening: (() => Promise<void>) | undefined;
   return {
     db,
+    longReads: db,
     async announce(transaction) {
       await sql.raw(`notify ${CHANNEL}`).execute(transaction);
     },

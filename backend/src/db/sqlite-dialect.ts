@@ -49,6 +49,7 @@ class Adapter extends SqliteAdapter {
   }
 }
 
+/** `destroy` closes the connection only if a query has been run on it. */
 export function queriesOn(sqlite: Sqlite.Database): Db {
   return new Kysely({
     dialect: {

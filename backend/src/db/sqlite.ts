@@ -1,6 +1,7 @@
 import { mkdirSync } from 'node:fs';
 
 import Sqlite from 'better-sqlite3';
+import { sql } from 'kysely';
 
 import type { ReportFailure } from '../errors';
 import { coalesced } from '../turns';
@@ -8,6 +9,7 @@ import { databaseFile, keepBackup } from './backups';
 import type { Database } from './database';
 import { appliedMigrations, migrate, type Migrations } from './migrate';
 import { queriesOn } from './sqlite-dialect';
+import type { Db } from './tables';
 
 const PRAGMAS = [
   'journal_mode = WAL',
@@ -18,7 +20,17 @@ const PRAGMAS = [
   'foreign_keys = ON',
   // Savepoints keep their undo pages here.
   'temp_store = MEMORY',
+  // In KiB. A sale touches few pages, and the system caches the file anyway.
+  'cache_size = -4000',
 ];
+
+async function openReader(dataDir: string): Promise<Db> {
+  const sqlite = new Sqlite(databaseFile(dataDir), { readonly: true });
+  const db = queriesOn(sqlite);
+  // Any write empties this connection's cache, so a large one would only take memory.
+  await sql`pragma cache_size = -500`.execute(db);
+  return db;
+}
 
 /** With no folder, the database is in memory. */
 export async function openSqlite(
@@ -41,12 +53,14 @@ export async function openSqlite(
     throw error;
   }
 
+  const longReads = dataDir ? await openReader(dataDir) : db;
   const backUp = coalesced(async () => {
     if (dataDir) await keepBackup(dataDir, 'day-closed');
   });
   let backedUp = Promise.resolve();
   return {
     db,
+    longReads,
     // The only other writer is `reset-pin`, whose change the feed's timer finds.
     announce: () => Promise.resolve(),
     listen: () => Promise.resolve(),
@@ -55,6 +69,7 @@ export async function openSqlite(
     },
     async close() {
       await backedUp;
+      await longReads.destroy();
       await db.destroy();
     },
   };

@@ -1,4 +1,5 @@
 import { Readable } from 'node:stream';
+import { createGunzip } from 'node:zlib';
 
 import { negotiate } from '@fastify/accept-negotiator';
 import { Snapshot } from '@kitchen/core';
@@ -6,7 +7,7 @@ import type { FastifyReply } from 'fastify';
 
 import { isoTime } from '../clock';
 import { call, UNLISTED, type Api, type PublicUrl } from '../http/api';
-import { SharedJson } from '../http/shared-json';
+import { shareJson, type SharedJson } from '../http/shared-json';
 import type { Live } from '../realtime/live';
 import type { Context } from '../services/context';
 import { currentSeq, readDayState } from '../services/snapshot';
@@ -14,13 +15,12 @@ import { coalesced } from '../turns';
 
 export function snapshotRoutes(app: Api, context: Context, live: Live, publicUrl: PublicUrl): void {
   // When the Wi-Fi comes back every device asks at once, and they share one read of the day.
-  let held: { seq: number; json: SharedJson } | undefined;
+  let held: SharedJson<{ seq: number }> | undefined;
   const current = coalesced(async () => {
-    if (held?.seq !== (await currentSeq(context))) {
-      const state = await readDayState(context);
-      held = { seq: state.seq, json: new SharedJson(state) };
+    if (held?.fields.seq !== (await currentSeq(context))) {
+      held = await shareJson('orders', (onOrders) => readDayState(context, onOrders));
     }
-    return held.json;
+    return held;
   });
 
   app.get(
@@ -29,10 +29,12 @@ export function snapshotRoutes(app: Api, context: Context, live: Live, publicUrl
     async (request, reply) => {
       const json = await current();
       const own = { now: isoTime(context.clock.now()), public_url: publicUrl(request) };
-      const gzip = negotiate(request.headers['accept-encoding'] ?? '', ['gzip']) !== null;
-      if (gzip) reply.header('content-encoding', 'gzip').header('vary', 'accept-encoding');
-      const body = Readable.from(gzip ? await json.gzipped(own) : json.plain(own));
-      return (reply as FastifyReply).type('application/json; charset=utf-8').send(body);
+      const gzip = Readable.from(json.gzipWith(own));
+      const takesGzip = negotiate(request.headers['accept-encoding'] ?? '', ['gzip']) !== null;
+      if (takesGzip) reply.header('content-encoding', 'gzip').header('vary', 'accept-encoding');
+      return (reply as FastifyReply)
+        .type('application/json; charset=utf-8')
+        .send(takesGzip ? gzip : gzip.pipe(createGunzip()));
     },
   );
 

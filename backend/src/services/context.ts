@@ -6,6 +6,7 @@ import type { WritePath } from './write-path';
 export interface Context {
   /** For reads only. Inside a write, use the change's own handle: on SQLite this one would hang. */
   db: Db;
+  longReads: Db;
   write: WritePath;
   clock: Clock;
   backUpSoon: () => void;

@@ -62,7 +62,7 @@ export class WritePath {
   /** For First run, sign-in and the command line. */
   withoutSession<Result>(rule: Rule<Result>): Promise<Result> {
     return new Promise<Result>((resolve, reject) => {
-      this.waiting.push({ rule, resolve, reject });
+      this.waiting.push({ rule, resolve: resolve as Waiting['resolve'], reject });
       this.working ??= this.work();
     });
   }
