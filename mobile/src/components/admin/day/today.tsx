@@ -32,8 +32,8 @@ function Takings() {
 
 function EarlierDateNote({ day }: { day: Day }) {
   const timeZone = useDay(({ kitchen }) => kitchen.time_zone);
-  const isEarlier = useServerTime((now) => day.business_date < businessDate(now, timeZone));
-  if (!isEarlier) return null;
+  const thisMinute = useServerTime((now) => now - (now % 60_000));
+  if (day.business_date >= businessDate(thisMinute, timeZone)) return null;
   const began = `This day began on ${dateInWords(day.business_date)}.`;
   return <Note tone="warning">{`${began} Close it to start a new one.`}</Note>;
 }
