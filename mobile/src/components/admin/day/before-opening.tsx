@@ -59,7 +59,7 @@ function Steps({ menu }: { menu: MenuItem[] }) {
             detail: details[step],
             before: <StepMark step={step} next={next} />,
           };
-          return step < next ? (
+          return step <= next ? (
             <LinkRow key={title} to={href} {...row} />
           ) : (
             <Row key={title} {...row} />

@@ -68,6 +68,7 @@ function Counts({ items }: { items: MenuItem[] }) {
   const list = useRef<FlashListRef<Entry>>(null);
   const form = useForm({
     resolver: zodResolver(OpenDayForm),
+    shouldFocusError: false,
     defaultValues: Object.fromEntries(items.map(({ id }) => [id, ''])),
   });
   const { isDirty, isSubmitting } = form.formState;
@@ -84,15 +85,15 @@ function Counts({ items }: { items: MenuItem[] }) {
   }
 
   // The row may be far off screen, where a windowed list has not drawn it.
-  async function showFirstProblem() {
-    const index = entries.findIndex(({ id }) => form.getFieldState(id).invalid);
+  async function showFirstProblem(problems: object) {
+    const index = entries.findIndex(({ id }) => id in problems);
     await list.current?.scrollToIndex({ index, viewPosition: 0.5 });
   }
 
   async function openWith(counts: Record<string, number>) {
     if (!isDirty && rows[0]) {
       form.setError(rows[0].id, { message: 'Type how many plates are ready' });
-      return showFirstProblem();
+      return list.current?.scrollToTop();
     }
     await device.api.day.open({
       counts: items.map(({ id }) => ({ menu_item_id: id, qty: counts[id] ?? 0 })),

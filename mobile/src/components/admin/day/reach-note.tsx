@@ -7,8 +7,9 @@ import { reachOf } from '@/lib/reach';
 import { space, tones } from '@/theme/tokens';
 
 const WORDS = {
-  'this computer': "Tracking links open only on the server's own computer.",
-  'same Wi-Fi': 'Customers can follow their order only on the same Wi-Fi as the server.',
+  'this computer':
+    "Customers can't follow their order: its link opens only on the server's own computer.",
+  'same Wi-Fi': 'Customers can follow their order only on the same Wi-Fi, not on mobile data.',
 };
 
 /** Quieter than a Note, since many kitchens run this way on purpose and see it every day. */
@@ -19,7 +20,7 @@ export function ReachNote() {
     <View style={styles.note}>
       <Icon name="information-circle" size={20} color={tones.notice.ink} />
       <Text kind="small" color={tones.notice.ink} style={styles.words}>
-        {WORDS[reach]} For mobile data, the server needs a public address.
+        {WORDS[reach]}
       </Text>
     </View>
   );

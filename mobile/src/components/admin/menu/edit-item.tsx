@@ -1,11 +1,10 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { plainAmount, typedPrice, type MenuItem } from '@kitchen/core';
+import { plainAmount, typedPrice, type MenuItem, type UpdateMenuItemRequest } from '@kitchen/core';
 import { Controller, useForm, useWatch } from 'react-hook-form';
 
 import { Button } from '@/components/button';
 import { BoundField } from '@/components/field';
 import { Column } from '@/components/frame/screen';
-import { Note } from '@/components/note';
 import { useAmount, useDay } from '@/hooks/use-day';
 import { useExit } from '@/hooks/use-exit';
 import { useMenu, type MenuRead } from '@/hooks/use-read';
@@ -51,15 +50,24 @@ function ItemForm({ title, menu, item, taking }: Props) {
   const exit = useExit(HOME, isDirty);
   const { add, update } = device.api.menu;
 
+  const standing = isInToday
+    ? 'A change applies from the next day'
+    : 'A dish or drink that you serve';
+  const summary = item?.archived ? 'Archived' : standing;
+
+  async function change({ id }: MenuItem, changes: UpdateMenuItemRequest) {
+    await taking(update(id, changes));
+    if (isInToday) tell('notice', 'Saved. It applies from the next day.');
+  }
+
   const save = useSave(form, async (values) => {
     if (!item) {
       const { id } = await taking(add(values));
       return exit.saved(dayIsOpen ? { pathname: '/admin/add-to-day', params: { id } } : undefined);
     }
     const changes = touched(values, dirtyFields);
-    if (changes || item.archived) {
-      await taking(update(item.id, { ...changes, ...(item.archived && { archived: false }) }));
-    }
+    if (item.archived) await change(item, { ...changes, archived: false });
+    else if (changes) await change(item, changes);
     exit.saved();
   });
   const saveAndStay = useSave(form, async (values) => {
@@ -72,14 +80,13 @@ function ItemForm({ title, menu, item, taking }: Props) {
     form.setFocus('name');
   });
   const archive = useWrite(async () => {
-    if (item) await taking(update(item.id, { archived: true }));
+    if (item) await change(item, { archived: true });
     exit.saved();
   });
 
   return (
-    <FormScreen title={title} summary={item?.archived && 'Archived'} exit={exit}>
+    <FormScreen title={title} summary={summary} exit={exit}>
       <Column>
-        {isInToday && <Note tone="notice">A change here applies from the next day.</Note>}
         <BoundField
           control={control}
           name="name"

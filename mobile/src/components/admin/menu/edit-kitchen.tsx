@@ -39,7 +39,7 @@ export function EditKitchen() {
   );
 
   return (
-    <FormScreen title="Kitchen" exit={exit}>
+    <FormScreen title="Kitchen" summary="The same on every device" exit={exit}>
       <Column>
         <BoundField
           control={control}

@@ -38,6 +38,7 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
     justifyContent: 'center',
     paddingHorizontal: space[16],
+    paddingVertical: space[4],
     backgroundColor: colors.softFill,
   },
   chosen: { backgroundColor: colors.dark },

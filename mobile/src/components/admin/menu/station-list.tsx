@@ -26,6 +26,7 @@ function Move({ station, among, step }: { station: Station; among: Station[]; st
   const way = step < 0 ? 'up' : 'down';
   return (
     <IconButton
+      outlined
       icon={`chevron-${way}`}
       spoken={`Move ${way}: ${station.name}`}
       disabled={disabled || !among[among.indexOf(station) + step]}
@@ -47,6 +48,7 @@ export function StationList({ above }: { above?: ReactElement }) {
             <Move station={station} among={working} step={-1} />
             <Move station={station} among={working} step={1} />
             <IconButton
+              outlined
               icon="create-outline"
               spoken={`Edit: ${station.name}`}
               onPress={() => router.navigate(editing(station))}

@@ -82,7 +82,11 @@ function PersonForm({ person, taking }: { person?: Staff } & Pick<PersonProps, '
   );
 
   return (
-    <FormScreen title={person?.name ?? 'New staff'} summary={isDisabled && 'Disabled'} exit={exit}>
+    <FormScreen
+      title={person?.name ?? 'New staff'}
+      summary={isDisabled ? "Disabled, so they can't sign in" : 'Signs in with a name and a PIN'}
+      exit={exit}
+    >
       <Column>
         <BoundField
           control={control}

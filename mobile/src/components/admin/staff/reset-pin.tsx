@@ -25,14 +25,14 @@ function NewPin({ person, taking }: PersonProps) {
     exit.saved();
   });
   return (
-    <FormScreen title="Reset PIN" exit={exit}>
+    <FormScreen title="Reset PIN" summary="This also lifts a lock" exit={exit}>
       <Column>
         <Text kind="large">{person.name}</Text>
         <BoundField
           control={form.control}
           name="pin"
           label="New PIN"
-          hint={`4 to 6 digits. It lifts any lock, and signs ${isMe ? 'you' : 'them'} out of every device.`}
+          hint={`4 to 6 digits. Saving signs ${isMe ? 'you' : 'them'} out of every device.`}
           inputMode="numeric"
           autoFocus
           {...enterPresses(save)}

@@ -1,2 +1,0 @@
-/** A phone app has no tab to close or reload. */
-export const useUnloadQuestion: (ask: boolean) => void = () => {};
