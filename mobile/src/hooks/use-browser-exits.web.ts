@@ -1,5 +1,10 @@
 import { useEffect, useEffectEvent } from 'react';
 
+let onBack: ((event: PopStateEvent) => void) | undefined;
+
+// This must listen before the router does, so the app's entry imports this module first.
+window.addEventListener('popstate', (event) => onBack?.(event));
+
 /**
  * Guards the ways out that the navigator never hears of in time. The browser asks by itself before
  * the tab is closed or reloaded. Its Back button is undone if `holdBack` says so.
@@ -9,18 +14,16 @@ export function useBrowserExits(guarded: boolean, holdBack: () => boolean): void
   useEffect(() => {
     if (!guarded) return;
     const here = { state: history.state as unknown, url: location.href };
-    const onUnload = (event: BeforeUnloadEvent) => event.preventDefault();
-    function onBack(event: PopStateEvent) {
+    onBack = (event) => {
       if (!isHeld()) return;
       event.stopImmediatePropagation();
       history.pushState(here.state, '', here.url);
-    }
+    };
+    const onUnload = (event: BeforeUnloadEvent) => event.preventDefault();
     window.addEventListener('beforeunload', onUnload);
-    // Capturing puts this ahead of the router's own listener.
-    window.addEventListener('popstate', onBack, true);
     return () => {
+      onBack = undefined;
       window.removeEventListener('beforeunload', onUnload);
-      window.removeEventListener('popstate', onBack, true);
     };
   }, [guarded]);
 }

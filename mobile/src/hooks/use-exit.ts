@@ -1,4 +1,4 @@
-import { router, useNavigation, type Href } from 'expo-router';
+import { router, useNavigation, useNavigationContainerRef, type Href } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useRef, useState } from 'react';
 
@@ -13,6 +13,7 @@ export function goBack(home: Href) {
 /** A form's ways out. While it holds unsaved typing, each of them but `saved` asks first. */
 export function useExit(home: Href, unsaved: boolean) {
   const navigation = useNavigation();
+  const root = useNavigationContainerRef();
   const mayLeave = useRef(false);
   const [question, setQuestion] = useState<{ goOn: () => void }>();
 
@@ -31,7 +32,8 @@ export function useExit(home: Href, unsaved: boolean) {
   const back = () => goBack(home);
   useBrowserExits(unsaved, () => askBefore(back));
   usePreventRemove(unsaved, ({ data }) => {
-    const goOn = () => navigation.dispatch(data.action);
+    // Sent from this screen, a change of tab would look for it in the wrong navigator.
+    const goOn = () => root.dispatch(data.action);
     if (!askBefore(goOn)) goOn();
   });
 
