@@ -34,6 +34,8 @@
       * {
         /* Two quick taps on a dish are two plates, not a zoom. */
         touch-action: manipulation;
+        /* A windowed list moves its rows about, and the browser would scroll to follow them. */
+        overflow-anchor: none;
       }
       body {
         overflow: hidden;
