@@ -1,8 +1,9 @@
-import { SLOT_MS, type Day, type DayItem, type Slot } from '@kitchen/core';
+import { counted, SLOT_MS, type Day, type DayItem, type Slot } from '@kitchen/core';
 
-import { clockTime } from './clock-time';
+import { clockTime, plainDateTime } from './clock-time';
 
-export const NO_FIGURE = '—';
+const NO_FIGURE = '—';
+const DAY_MS = 24 * 60 * 60_000;
 
 export function toOneDecimal(figure: number): number {
   return Math.round(figure * 10) / 10;
@@ -30,7 +31,11 @@ export function slotInWords({ starts_at }: Slot, timeZone: string): string {
 /** What tells lunch from dinner on one date. */
 export function hoursInWords({ opened_at, closed_at }: Day, timeZone: string): string {
   const opened = clockTime(opened_at, timeZone);
-  return closed_at ? `${opened} – ${clockTime(closed_at, timeZone)}` : `Open since ${opened}`;
+  if (!closed_at) return `Open since ${opened}`;
+  const dateOf = (at: string) => Date.parse(plainDateTime(at, timeZone).slice(0, 10));
+  const days = (dateOf(closed_at) - dateOf(opened_at)) / DAY_MS;
+  const later = days > 0 ? ` (+${counted(days, 'day')})` : '';
+  return `${opened} – ${clockTime(closed_at, timeZone)}${later}`;
 }
 
 /** `Start 20 · Restocked 5 · Sold 15 · Waste 5` */

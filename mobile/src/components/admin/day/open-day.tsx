@@ -7,7 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import type * as z from 'zod';
 
 import { Button } from '@/components/button';
-import { Field, Problem } from '@/components/field';
+import { Field } from '@/components/field';
 import { Note } from '@/components/note';
 import { useAmount, useDay } from '@/hooks/use-day';
 import { useExit } from '@/hooks/use-exit';
@@ -17,7 +17,7 @@ import { useWrite } from '@/hooks/use-write';
 import { inUse, OpenDayForm } from '@/lib/admin-forms';
 import { device } from '@/stores/this-device';
 import { tell } from '@/stores/toast';
-import { space, widths } from '@/theme/tokens';
+import { space, tones, widths } from '@/theme/tokens';
 
 import { AfterRead, FormScreen } from '../parts/form-screen';
 import { byStation, GroupedList, type Entry } from '../parts/grouped-list';
@@ -38,26 +38,29 @@ function CountRow({ control, item, onNext }: CountProps) {
     fieldState: { error },
   } = useController({ control, name: item.id });
   return (
-    <>
-      <Row title={item.name} detail={item.price_cents ? amount(item.price_cents) : 'Free'}>
-        <Field
-          bare
-          ref={ref}
-          label={`Starting count of ${item.name}`}
-          placeholder="0"
-          value={value ?? ''}
-          onChangeText={onChange}
-          aria-invalid={error !== undefined}
-          inputMode="numeric"
-          returnKeyType="next"
-          blurOnSubmit={false}
-          onSubmitEditing={onNext}
-          selectTextOnFocus
-          style={styles.count}
-        />
-      </Row>
-      {error?.message && <Problem>{error.message}</Problem>}
-    </>
+    <Row
+      title={item.name}
+      detail={item.price_cents ? amount(item.price_cents) : 'Free'}
+      problem={error?.message}
+    >
+      <Field
+        bare
+        ref={ref}
+        label={`Starting count of ${item.name}`}
+        placeholder="0"
+        value={value ?? ''}
+        onChangeText={onChange}
+        aria-invalid={error !== undefined}
+        outlineColor={error && tones.bad.ink}
+        activeOutlineColor={error && tones.bad.ink}
+        inputMode="numeric"
+        returnKeyType="next"
+        blurOnSubmit={false}
+        onSubmitEditing={onNext}
+        selectTextOnFocus
+        style={styles.count}
+      />
+    </Row>
   );
 }
 
@@ -88,6 +91,7 @@ function Counts({ items }: { items: MenuItem[] }) {
   async function showFirstProblem(problems: object) {
     const index = entries.findIndex(({ id }) => id in problems);
     await list.current?.scrollToIndex({ index, viewPosition: 0.5 });
+    form.setFocus(entries[index]?.id ?? '');
   }
 
   async function openWith(counts: Record<string, number>) {

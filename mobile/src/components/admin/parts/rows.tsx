@@ -2,6 +2,7 @@ import { router, type Href } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { Problem } from '@/components/field';
 import { Icon } from '@/components/icon';
 import { Tappable } from '@/components/tappable';
 import { Text } from '@/components/text';
@@ -24,13 +25,14 @@ export function Heading({ children }: { children: string }) {
 interface RowProps {
   title: string;
   detail?: string;
+  problem?: string;
   before?: ReactNode;
   /** What stands at the row's end: a figure, a status or buttons. */
   children?: ReactNode;
   testID?: string;
 }
 
-function Contents({ title, detail, before, children }: RowProps) {
+function Contents({ title, detail, problem, before, children }: RowProps) {
   return (
     <>
       {before}
@@ -41,6 +43,7 @@ function Contents({ title, detail, before, children }: RowProps) {
             {detail}
           </Text>
         )}
+        {problem !== undefined && <Problem>{problem}</Problem>}
       </View>
       {children}
     </>

@@ -12,13 +12,15 @@ function Figures({ of, testID }: { of: Record<string, string | number>; testID: 
   return (
     <View style={styles.figures}>
       {Object.entries(of).map(([label, figure]) => (
-        <View key={label} accessible style={styles.figure}>
-          <Text kind="small" color={colors.secondary}>
-            {label}
-          </Text>
-          <Text kind="title" testID={`${testID}-${label}`}>
-            {figure}
-          </Text>
+        <View key={label} accessible style={styles.half}>
+          <View style={styles.figure}>
+            <Text kind="small" color={colors.secondary}>
+              {label}
+            </Text>
+            <Text kind="title" testID={`${testID}-${label}`}>
+              {figure}
+            </Text>
+          </View>
         </View>
       ))}
     </View>
@@ -76,11 +78,10 @@ export function Overview({ report }: { report: Report }) {
 
 const styles = StyleSheet.create({
   overview: { gap: space[8] },
-  figures: { flexDirection: 'row', flexWrap: 'wrap', gap: space[8] },
+  figures: { flexDirection: 'row', flexWrap: 'wrap', margin: -space[4] },
+  // A figure too long for half the width takes a whole line rather than breaking.
+  half: { flexGrow: 1, minWidth: '50%', maxWidth: '100%', padding: space[4] },
   figure: {
-    flexGrow: 1,
-    minWidth: '45%',
-    maxWidth: '100%',
     paddingHorizontal: space[12],
     paddingVertical: space[8],
     borderRadius: corners.control,

@@ -10,7 +10,7 @@ const HEIGHT = 148;
 const BASELINE = HEIGHT - space[20];
 const TALLEST = BASELINE - space[20];
 const WIDEST_SLOT = 64;
-const ROOM_FOR_COUNT = 22;
+const ROOM_FOR_COUNT = 18;
 const ROOM_FOR_TIME = 64;
 
 const lettering = { fontSize: letterings.caption.fontSize, fontFamily: fonts.regular };

@@ -29,7 +29,7 @@ export function AppQr() {
 /** For phones, which have no room for the code beside the list. */
 export function AppQrScreen() {
   return (
-    <Screen title="Staff app" back="/admin/staff">
+    <Screen title="Staff app" summary="For volunteers, not customers" back="/admin/staff">
       <AppQr />
     </Screen>
   );
