@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 
-import { ok, reconcile } from '../backend/src/testing';
+import { ok, reconcile, setUpKitchen } from '../backend/src/testing';
 import {
   adminDevice,
   box,
@@ -11,7 +11,7 @@ import {
   submit,
   tap,
 } from './support/admin';
-import { openKitchen, staffDevice } from './support/kitchen';
+import { emptyServer, openKitchen, staffDevice } from './support/kitchen';
 import { button, byId, isLive, sees } from './support/screens';
 
 const HOUR = 3_600_000;
@@ -123,11 +123,12 @@ test('a bad starting count is brought into view in a long menu, and the rest are
 });
 
 test('Day says when it began on an earlier date, and when links need the same Wi-Fi', async () => {
-  const kitchen = await openKitchen({}, { env: { PUBLIC_URL: 'http://kitchen.local' } });
-  const page = await adminDevice(kitchen.url);
+  const server = await emptyServer({ env: { PUBLIC_URL: 'http://kitchen.local' } });
+  await setUpKitchen(server.url, {}, server.setupCode);
+  const page = await adminDevice(server.url);
   await sees(page, 'only on the same Wi-Fi');
   expect(await page.getByText('This day began').count()).toBe(0);
-  kitchen.server.clock.advance(12.5 * HOUR);
+  server.clock.advance(12.5 * HOUR);
   await sees(page, 'This day began on Fri, 15 Jan, 2027');
 });
 

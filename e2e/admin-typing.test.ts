@@ -85,9 +85,9 @@ test('#12, 012, ੧੨ and १२ find order 12 before 120, at the Counter and a
             .map((row) => row.dataset.testid),
         );
     for (const typed of ['#12', ' 012', '੧੨', '१२']) {
-      await page.getByRole('textbox').fill('99');
+      await page.getByLabel(/^Order number/).fill('99');
       await expect.poll(listed).toEqual(['order-99']);
-      await page.getByRole('textbox').fill(typed);
+      await page.getByLabel(/^Order number/).fill(typed);
       await expect.poll(listed).toEqual(['order-12', 'order-120']);
     }
   }
