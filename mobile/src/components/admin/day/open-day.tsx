@@ -1,15 +1,13 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { counted, type MenuItem } from '@kitchen/core';
 import type { FlashListRef } from '@shopify/flash-list';
-import { useRef } from 'react';
-import { useController, useForm, type Control } from 'react-hook-form';
+import { useRef, useState } from 'react';
+import { useForm } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
-import type * as z from 'zod';
 
 import { Button } from '@/components/button';
-import { Field } from '@/components/field';
 import { Note } from '@/components/note';
-import { useAmount, useDay } from '@/hooks/use-day';
+import { useDay } from '@/hooks/use-day';
 import { useExit } from '@/hooks/use-exit';
 import { useLayout } from '@/hooks/use-layout';
 import { useMenu } from '@/hooks/use-read';
@@ -17,87 +15,53 @@ import { useWrite } from '@/hooks/use-write';
 import { inUse, OpenDayForm } from '@/lib/admin-forms';
 import { device } from '@/stores/this-device';
 import { tell } from '@/stores/toast';
-import { space, tones, widths } from '@/theme/tokens';
+import { space, widths } from '@/theme/tokens';
 
 import { AfterRead, FormScreen } from '../parts/form-screen';
 import { byStation, GroupedList, type Entry } from '../parts/grouped-list';
-import { Row } from '../parts/rows';
+import { CountRow } from './count-row';
 
 const PLACE = { title: 'Starting counts', home: '/admin' } as const;
-
-interface CountProps {
-  control: Control<z.input<typeof OpenDayForm>, unknown, z.output<typeof OpenDayForm>>;
-  item: MenuItem;
-  onNext: () => void;
-}
-
-function CountRow({ control, item, onNext }: CountProps) {
-  const amount = useAmount();
-  const {
-    field: { ref, value, onChange },
-    fieldState: { error },
-  } = useController({ control, name: item.id });
-  return (
-    <Row
-      title={item.name}
-      detail={item.price_cents ? amount(item.price_cents) : 'Free'}
-      problem={error?.message}
-    >
-      <Field
-        bare
-        ref={ref}
-        label={`Starting count of ${item.name}`}
-        placeholder="0"
-        value={value ?? ''}
-        onChangeText={onChange}
-        aria-invalid={error !== undefined}
-        outlineColor={error && tones.bad.ink}
-        activeOutlineColor={error && tones.bad.ink}
-        inputMode="numeric"
-        returnKeyType="next"
-        blurOnSubmit={false}
-        onSubmitEditing={onNext}
-        selectTextOnFocus
-        style={styles.count}
-      />
-    </Row>
-  );
-}
 
 function Counts({ items }: { items: MenuItem[] }) {
   const { gutter } = useLayout();
   const stations = useDay((snapshot) => snapshot.stations);
   const isOpen = useDay(({ day }) => day !== null);
   const list = useRef<FlashListRef<Entry>>(null);
+  const [wanted, setWanted] = useState<string>();
   const form = useForm({
     resolver: zodResolver(OpenDayForm),
-    shouldFocusError: false,
     defaultValues: Object.fromEntries(items.map(({ id }) => [id, ''])),
   });
   const { isDirty, isSubmitting } = form.formState;
   const exit = useExit(PLACE.home, isDirty && !isOpen);
 
   const entries: Entry[] = byStation(stations, items, (item) => (
-    <CountRow control={form.control} item={item} onNext={() => focusAfter(item.id)} />
+    <CountRow
+      control={form.control}
+      item={item}
+      wanted={item.id === wanted}
+      onFocus={() => setWanted(undefined)}
+      onNext={() => focusAfter(item.id)}
+    />
   ));
   const rows = entries.filter(({ kind }) => kind === 'row');
 
   function focusAfter(id: string) {
-    const next = rows[rows.findIndex((row) => row.id === id) + 1];
-    if (next) form.setFocus(next.id);
+    setWanted(rows[rows.findIndex((row) => row.id === id) + 1]?.id);
   }
 
   // The row may be far off screen, where a windowed list has not drawn it.
   async function showFirstProblem(problems: object) {
     const index = entries.findIndex(({ id }) => id in problems);
     await list.current?.scrollToIndex({ index, viewPosition: 0.5 });
-    form.setFocus(entries[index]?.id ?? '');
+    setWanted(entries[index]?.id);
   }
 
   async function openWith(counts: Record<string, number>) {
     if (!isDirty && rows[0]) {
       form.setError(rows[0].id, { message: 'Type how many plates are ready' });
-      return list.current?.scrollToTop();
+      return showFirstProblem({ [rows[0].id]: true });
     }
     await device.api.day.open({
       counts: items.map(({ id }) => ({ menu_item_id: id, qty: counts[id] ?? 0 })),
@@ -141,6 +105,5 @@ export function OpenDay() {
 
 const styles = StyleSheet.create({
   form: { flex: 1, maxWidth: widths.form + 2 * space[24] },
-  count: { width: 104 },
   footer: { gap: space[8], paddingVertical: space[8] },
 });

@@ -12,8 +12,11 @@ import { stockInWords } from '@/lib/report-words';
 import { device } from '@/stores/this-device';
 import { colors, space, tones } from '@/theme/tokens';
 
+/** Room for the longer of its two labels, so that tapping it moves nothing. */
+const TOGGLE_WIDTH = 128;
+
 export const StockRow = memo(function StockRow({ item }: { item: DayItem }) {
-  const { twoPanes: wide } = useLayout();
+  const { twoPanes: wide, fontScale } = useLayout();
   const { id, name, sold_out } = item;
   const toggle = useWrite(() =>
     device.api.day.setSoldOut({ day_item_id: id, sold_out: !sold_out }),
@@ -48,7 +51,7 @@ export const StockRow = memo(function StockRow({ item }: { item: DayItem }) {
           {...button(sold_out ? 'Back on sale' : 'Sold out')}
           {...toggle}
           look={sold_out ? 'selected' : 'outline'}
-          style={styles.toggle}
+          style={[styles.button, { flexBasis: TOGGLE_WIDTH * fontScale }]}
         />
       </View>
     </View>
@@ -66,8 +69,7 @@ const styles = StyleSheet.create({
   wideRow: { flexDirection: 'row', alignItems: 'center', gap: space[32], paddingBottom: space[8] },
   fill: { flex: 1 },
   top: { flexDirection: 'row', alignItems: 'center', gap: space[8] },
-  buttons: { flexDirection: 'row', gap: space[8] },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: space[8] },
   wideButtons: { width: 400 },
-  button: { flex: 2 },
-  toggle: { flex: 3 },
+  button: { flexGrow: 1, maxWidth: '100%' },
 });

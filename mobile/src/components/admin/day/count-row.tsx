@@ -1,0 +1,60 @@
+import type { MenuItem } from '@kitchen/core';
+import { useEffect, useRef } from 'react';
+import { useController, type Control } from 'react-hook-form';
+import { StyleSheet, type TextInput } from 'react-native';
+import type * as z from 'zod';
+
+import { Field } from '@/components/field';
+import { useAmount } from '@/hooks/use-day';
+import type { OpenDayForm } from '@/lib/admin-forms';
+import { tones } from '@/theme/tokens';
+
+import { Row } from '../parts/rows';
+
+interface Props {
+  control: Control<z.input<typeof OpenDayForm>, unknown, z.output<typeof OpenDayForm>>;
+  item: MenuItem;
+  /** Takes the focus as soon as it is drawn, which in a windowed list may be a moment later. */
+  wanted: boolean;
+  onFocus: () => void;
+  onNext: () => void;
+}
+
+export function CountRow({ control, item, wanted, onFocus, onNext }: Props) {
+  const amount = useAmount();
+  const input = useRef<TextInput>(null);
+  const { field, fieldState } = useController({ control, name: item.id });
+  const problem = fieldState.error?.message;
+  const edge = problem && tones.bad.ink;
+  useEffect(() => {
+    if (wanted) input.current?.focus();
+  }, [wanted]);
+
+  return (
+    <Row
+      title={item.name}
+      detail={item.price_cents ? amount(item.price_cents) : 'Free'}
+      problem={problem}
+    >
+      <Field
+        bare
+        ref={input}
+        label={`Starting count of ${item.name}`}
+        placeholder="0"
+        value={field.value ?? ''}
+        onChangeText={field.onChange}
+        onFocus={onFocus}
+        aria-invalid={problem !== undefined}
+        outlineColor={edge}
+        activeOutlineColor={edge}
+        inputMode="numeric"
+        returnKeyType="next"
+        blurOnSubmit={false}
+        onSubmitEditing={onNext}
+        style={styles.count}
+      />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ count: { width: 104 } });
