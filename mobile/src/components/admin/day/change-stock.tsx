@@ -66,6 +66,8 @@ function StockForm({ kind, item }: { kind: Kind; item: DayItem }) {
       } catch (error) {
         if (error instanceof NoReply) setDoubt('unanswered');
         if (!refusalIn(error, 'id_reused')) throw error;
+        // Also as a toast, in place of the one that said to try again.
+        tell('warning', 'This count was not saved, because the earlier one was.');
         setDoubt('overtaken');
         setId(device.newId());
       }
