@@ -3,6 +3,7 @@ export * from './client';
 export * from './fixture';
 export * from './hand-clock';
 export * from './listener';
+export * from './proxy';
 export * from './reconcile';
 export * from './server-process';
 export * from './storage';
