@@ -2,7 +2,7 @@ import { CALL_TIMEOUT_MS, Refusal, type RefusalCode } from '@kitchen/core';
 import { create, isAxiosError, type AxiosRequestConfig } from 'axios';
 import type { ZodType } from 'zod';
 
-/** The server said no, and changed nothing. */
+/** The server said no. If the browser sent the call twice, this is the answer to the second. */
 export class Refused extends Error {
   constructor(readonly refusal: Refusal) {
     super(refusal.message);
@@ -41,7 +41,7 @@ export function createClient({ serverUrl, token, onSignedOut }: ClientOptions) {
       const { data: refusal } = Refusal.safeParse(isAxiosError(error) && error.response?.data);
       if (!refusal) throw new NoReply(error);
       // A late answer to an earlier token must not sign out whoever is here now.
-      if (refusal.code === 'signed_out' && bearer === token()) onSignedOut();
+      if (refusal.code === 'signed_out' && bearer && bearer === token()) onSignedOut();
       throw new Refused(refusal);
     }
   }

@@ -13,6 +13,8 @@ export type ConnectionState = 'updating' | 'live' | 'offline';
 
 const UPDATING_GRACE_MS = 1_500;
 
+type Timer = ReturnType<typeof setTimeout> | undefined;
+
 export interface LiveOptions {
   serverUrl: string;
   token: string;
@@ -21,8 +23,16 @@ export interface LiveOptions {
   onEvent: (event: LiveEvent) => void;
   onServerTime: (now: string) => void;
   onState: (state: ConnectionState) => void;
-  /** A try has failed (true), or someone has asked for a fresh one (false). */
+  /** A try has failed (true), or one has succeeded or been asked for afresh (false). */
   onUnreachable: (unreachable: boolean) => void;
+}
+
+function readMessage(data: unknown): StaffMessage | undefined {
+  try {
+    return StaffMessage.parse(JSON.parse(String(data)));
+  } catch {
+    return undefined;
+  }
 }
 
 /** Keeps a device current: snapshot, subscribe, replay, and all of it again at the least doubt. */
@@ -31,14 +41,17 @@ export function connectLive(options: LiveOptions) {
   let state: ConnectionState = 'updating';
   let failures = 0;
   let skippedWait = false;
-  let timer: ReturnType<typeof setTimeout> | undefined;
+  let timer: Timer;
+  let grace: Timer;
 
   function setState(next: ConnectionState) {
     state = next;
+    clearTimeout(grace);
+    if (next === 'updating') grace = setTimeout(() => setState('offline'), UPDATING_GRACE_MS);
     options.onState(next);
   }
 
-  /** One thing is awaited at a time: the grace, the next message or the next try. */
+  /** One thing is awaited at a time: the next message or the next try. */
   function after(ms: number, action: () => void) {
     clearTimeout(timer);
     timer = setTimeout(action, ms);
@@ -46,6 +59,7 @@ export function connectLive(options: LiveOptions) {
 
   function stop() {
     clearTimeout(timer);
+    clearTimeout(grace);
     attempt.abort();
   }
 
@@ -68,7 +82,6 @@ export function connectLive(options: LiveOptions) {
     attempt = new AbortController();
     const { signal } = attempt;
     if (state !== 'offline') setState('updating');
-    after(UPDATING_GRACE_MS, () => setState('offline'));
     options
       .fetchSnapshot(signal)
       .then((snapshot) => {
@@ -101,7 +114,7 @@ export function connectLive(options: LiveOptions) {
     socket.onclose = ({ code }) => (code === CLOSE_CODE.signedOut ? resync() : drop());
     socket.onmessage = ({ data }) => {
       after(STAFF_SOCKET.silenceMs, drop);
-      const { data: message } = StaffMessage.safeParse(JSON.parse(String(data)));
+      const message = readMessage(data);
       if (!message || message.type === 'resync') return resync();
       if (message.type === 'ready' || message.type === 'ping') {
         if (message.seq > seq) return resync();
@@ -109,6 +122,7 @@ export function connectLive(options: LiveOptions) {
         if (message.type === 'ping') return;
         failures = 0;
         skippedWait = false;
+        options.onUnreachable(false);
         return setState('live');
       }
       if (message.seq !== seq + 1) return resync();
