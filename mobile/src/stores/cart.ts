@@ -3,7 +3,6 @@ import {
   shortageWords,
   type AskedLine,
   type DayItem,
-  type Order,
   type Payment,
   type Shortage,
 } from '@kitchen/core';
@@ -99,14 +98,9 @@ export function cartControls(store: CartStore) {
     },
 
     /** After a shortage the cart comes down to what is left. */
-    async clamping(call: Promise<Order>): Promise<Order> {
-      try {
-        return await call;
-      } catch (error) {
-        const shortages = refusalIn(error)?.shortages;
-        if (shortages) clamp(shortages);
-        throw error;
-      }
+    clampAfter(error: unknown) {
+      const shortages = refusalIn(error)?.shortages;
+      if (shortages) clamp(shortages);
     },
   };
 }

@@ -1,13 +1,14 @@
 import { foldEvent, foldOrder, type Order, type Snapshot } from '@kitchen/core';
 import { createStore } from 'zustand/vanilla';
 
-import { refusalIn } from '@/api/client';
+import { NoReply, refusalIn } from '@/api/client';
 import {
   connectLive,
   type ConnectionState,
   type LiveConnection,
   type LiveOptions,
 } from '@/api/live-connection';
+import { orderById } from '@/lib/lookup';
 
 export interface DayState {
   /** Null until the first one arrives, and again after sign-out. */
@@ -28,6 +29,8 @@ export function createDay(server: Pick<LiveOptions, 'serverUrl' | 'fetchSnapshot
   }));
   let live: LiveConnection | undefined;
   let clockOffsetMs = 0;
+  /** Replies that came while a snapshot was on its way. They may be newer than it. */
+  let overtaking: Order[] | undefined;
 
   function fold(change: (snapshot: Snapshot) => Snapshot) {
     store.setState(({ snapshot }) => ({ snapshot: snapshot && change(snapshot) }));
@@ -35,16 +38,24 @@ export function createDay(server: Pick<LiveOptions, 'serverUrl' | 'fetchSnapshot
 
   function leave() {
     live?.stop();
-    live = undefined;
+    live = overtaking = undefined;
     store.setState(store.getInitialState());
   }
 
   function follow(token: string) {
     leave();
     live = connectLive({
-      ...server,
+      serverUrl: server.serverUrl,
       token,
-      onSnapshot: (snapshot) => store.setState({ snapshot, staffSeq: snapshot.seq }),
+      fetchSnapshot: (signal) => {
+        overtaking = [];
+        return server.fetchSnapshot(signal);
+      },
+      onSnapshot: (fetched) => {
+        const snapshot = (overtaking ?? []).reduce(foldOrder, fetched);
+        overtaking = undefined;
+        store.setState({ snapshot, staffSeq: snapshot.seq });
+      },
       onEvent: (event) => {
         fold((snapshot) => foldEvent(snapshot, event));
         if ('staff_id' in event) store.setState({ staffSeq: event.seq });
@@ -57,15 +68,39 @@ export function createDay(server: Pick<LiveOptions, 'serverUrl' | 'fetchSnapshot
     });
   }
 
+  function take(order: Order) {
+    overtaking?.push(order);
+    fold((snapshot) => foldOrder(snapshot, order));
+  }
+
   /** Takes in the order that a call answers with, or that its refusal carries. */
   async function taking(call: Promise<Order>): Promise<Order> {
     try {
       const order = await call;
-      fold((snapshot) => foldOrder(snapshot, order));
+      take(order);
       return order;
     } catch (error) {
       const order = refusalIn(error)?.order;
-      if (order) fold((snapshot) => foldOrder(snapshot, order));
+      if (order) take(order);
+      throw error;
+    }
+  }
+
+  function orderNow(id: string): Order | undefined {
+    const { snapshot } = store.getState();
+    return snapshot ? orderById(snapshot, id) : undefined;
+  }
+
+  /**
+   * As `taking`, but no failure if the order is already as wanted. Its event can get through where
+   * the reply does not, and a browser that resends a saved change hears only the refusal.
+   */
+  async function changing(id: string, call: Promise<Order>, isDone: (order: Order) => boolean) {
+    try {
+      return await taking(call);
+    } catch (error) {
+      const order = error instanceof NoReply ? orderNow(id) : refusalIn(error)?.order;
+      if (order && isDone(order)) return order;
       throw error;
     }
   }
@@ -75,6 +110,8 @@ export function createDay(server: Pick<LiveOptions, 'serverUrl' | 'fetchSnapshot
     follow,
     leave,
     taking,
+    changing,
+    orderNow,
     refresh: () => live?.refresh(),
     networkLost: () => live?.networkLost(),
     /** The server's time. A cheap phone's own clock may be an hour out. */

@@ -44,7 +44,7 @@ export function createDevice({ serverUrl, deviceLabel, secrets, storage, newId }
     draft,
     edit,
     board,
-    orders: orderActions(api, day),
+    orders: orderActions(api, day, () => session.getState().staff?.staffId),
     newId,
 
     /** Picks up where the device left off. */

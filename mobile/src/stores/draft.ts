@@ -38,12 +38,26 @@ const NO_DRAFT: Draft = {
   lastUnseen: false,
 };
 
+/** A full disk costs the draft its reload. It must not stop the Counter from selling. */
+function forgiving(storage: StateStorage): StateStorage {
+  return {
+    ...storage,
+    async setItem(name, value) {
+      try {
+        await storage.setItem(name, value);
+      } catch (error) {
+        console.warn('The cart could not be saved on this device', error);
+      }
+    },
+  };
+}
+
 /** The Counter's new order, from the first tap until its number is shown. */
 export function createDraft(api: Api, day: LiveDay, storage: StateStorage, newId: () => string) {
   const store = createStore<Draft>()(
     persist(() => NO_DRAFT, {
       name: 'kitchen.draft',
-      storage: createJSONStorage(() => storage),
+      storage: createJSONStorage(() => forgiving(storage)),
       partialize: (draft) => ({ ...draft, sending: false }),
       skipHydration: true,
     }),
@@ -82,17 +96,21 @@ export function createDraft(api: Api, day: LiveDay, storage: StateStorage, newId
     if (draft.sending || draft.overtaken) return;
     const contents = cart.checkedContents();
     const id = draft.orderId ?? newId();
-    store.setState({ orderId: id, sending: true, unanswered: [...draft.unanswered, contents] });
+    const unanswered = [...draft.unanswered, contents];
     const stillOurs = () => store.getState().orderId === id && !store.getState().overtaken;
+    // Waits for the disk, so that an app killed mid-call still knows which order to look for.
+    await store.setState({ orderId: id, sending: true, unanswered });
+    if (!stillOurs()) return;
     const call = api.orders.place({ id, ...contents }).catch((error: unknown) => {
       const refusal = refusalIn(error);
       if (refusal && refusal.code !== 'internal' && stillOurs()) {
         store.setState({ unanswered: draft.unanswered });
+        cart.clampAfter(error);
       }
       throw error;
     });
     try {
-      await cart.clamping(day.taking(call));
+      await day.taking(call);
     } catch (error) {
       // The order's event may have got through where its reply did not. Then all is well.
       if (stillOurs() || refusalIn(error, 'day_closed')) throw error;

@@ -23,23 +23,34 @@ export function createEdit(api: Api, day: LiveDay) {
   function open(order: Order, { lines, payment, label }: Contents = contentsOf(order)) {
     const refusal = refusalToChange(order);
     if (refusal) throw new Refused(refusal);
-    store.setState({ opened: order, held: order.lines, lines, payment, label: label ?? '' });
+    const contents = { lines, payment, label: label ?? '' };
+    store.setState({ ...NO_EDIT, ...contents, opened: order, held: order.lines });
   }
 
   async function save(opened: Order): Promise<Order> {
     const contents = cart.checkedContents();
+    const isSaved = (order: Order) =>
+      order.version > opened.version &&
+      order.status !== 'cancelled' &&
+      sameContents(order, contents) &&
+      // A Save that changes nothing is no sign of an earlier one that beat the pickup.
+      (order.first_pickup_at === null || !sameContents(opened, contents));
+    // By the time of the answer, the editor may hold another order or nobody may be signed in.
+    const stillOpen = () => store.getState().opened === opened;
+
     store.setState({ sending: true });
     try {
       const call = api.orders.update(opened.id, { version: opened.version, ...contents });
-      return await cart.clamping(day.taking(call));
+      return await day.changing(opened.id, call, isSaved);
     } catch (error) {
-      const current = refusalIn(error, 'version_conflict')?.order;
-      // An earlier Save whose reply was lost has already made the order what we want.
-      if (current && sameContents(current, contents)) return current;
-      if (current) open(current);
+      if (stillOpen()) {
+        const current = refusalIn(error, 'version_conflict')?.order;
+        if (current) open(current);
+        cart.clampAfter(error);
+      }
       throw error;
     } finally {
-      store.setState({ sending: false });
+      if (stillOpen()) store.setState({ sending: false });
     }
   }
 

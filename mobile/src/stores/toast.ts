@@ -4,6 +4,7 @@ import { NoReply, Refused } from '@/api/client';
 import type { Tone } from '@/theme/tokens';
 
 import { CartProblem } from './cart';
+import { AlreadyDone } from './order-actions';
 
 export interface Toast {
   tone: Tone;
@@ -24,5 +25,5 @@ export function wordsFor(error: unknown): string {
 }
 
 export function tellFailure(error: unknown) {
-  tell('bad', wordsFor(error));
+  tell(error instanceof AlreadyDone ? 'notice' : 'bad', wordsFor(error));
 }
