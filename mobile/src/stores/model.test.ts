@@ -4,7 +4,7 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
 import { startRun, type Run } from '@/testing/model-run';
-import { choose, type Move } from '@/testing/play-taps';
+import { choose } from '@/testing/play-taps';
 import { randomStep } from '@/testing/random-steps';
 import { apply } from '@/testing/reference-kitchen';
 import { until, withHandTimers } from '@/testing/test-device';
@@ -14,15 +14,6 @@ const SEED = Number(process.env.MODEL_SEED ?? 1);
 const STEPS_A_KITCHEN = 250;
 
 withHandTimers();
-
-const sendAll = async (moves: Move[]) =>
-  new Map(await Promise.all(moves.map(async (move) => [move, await move.send()] as const)));
-
-function twoMoves(run: Run, { tap, other }: any) {
-  const first = run.plan(tap);
-  // With one pick for both, the two devices often aim at the same order.
-  return [first, run.plan({ ...other, order: tap.order }, first?.device)].filter((move) => !!move);
-}
 
 const PLAY: Record<string, (run: Run, step: any) => unknown> = {
   tap: (run, { tap }) => run.make(run.plan(tap)),
@@ -36,19 +27,27 @@ const PLAY: Record<string, (run: Run, step: any) => unknown> = {
     await run.judge(new Map([[move, told === 'no reply' ? await move.send() : told]]));
   },
 
-  async race(run, step) {
+  async race(run, { tap, other }) {
+    const first = run.plan(tap);
+    // With one pick for both, the two devices often aim at the same order.
+    const second = run.plan({ ...other, order: tap.order }, first?.device);
     // A day that closes takes the cart with it, and with it the word on what became of the tap.
-    const moves = twoMoves(run, step).filter(({ write }) => write.kind !== 'close');
-    await run.judge(await sendAll(moves), [moves, moves.toReversed()]);
+    const moves = [first, second].filter((move) => move && move.write.kind !== 'close');
+    const told = await Promise.all(moves.map(async (move) => [move, await move.send()] as const));
+    await run.judge(new Map(told), [moves, moves.toReversed()]);
   },
 
-  async 'late reply'(run, step) {
-    const [slow, ...others] = twoMoves(run, step);
+  /** Another device sees the change and makes its own, all before the first reply gets back. */
+  async 'late reply'(run, { tap, other }) {
+    const slow = run.plan(tap);
     if (!slow) return;
     const reply = slow.device.wifi.holdNext(slow.path, 'reply');
     const slowly = slow.send();
     await reply.held;
-    const told = await sendAll(others.filter(({ write }) => write.kind !== 'close'));
+    await run.catchUp();
+    const next = other.kind !== 'close' && run.plan({ ...other, order: tap.order }, slow.device);
+    const told = next ? [[next, await next.send()] as const] : [];
+    await run.catchUp();
     reply.release();
     await run.judge(new Map([[slow, await slowly], ...told]));
   },

@@ -39,6 +39,8 @@ export async function startRun(tally: Record<string, number>) {
   const days = [kitchen.day.id];
   const blank = { now: server.clock.now(), day: 0, open: false, stock: {}, orders: [] };
 
+  const hearing = () => devices.filter((device) => !run.troubles.has(device));
+
   const run = {
     server,
     kitchen,
@@ -104,11 +106,16 @@ export async function startRun(tally: Record<string, number>) {
       openDay(run.reference, START);
     },
 
+    async catchUp() {
+      const fresh = await kitchen.snapshot();
+      for (const device of hearing()) await device.reaches(fresh);
+    },
+
     /** Everything adds up, and each device that can hear equals a fresh snapshot. */
     async check() {
       const fresh = await reconcile(kitchen.admin, { db: server.db });
       assert.deepEqual(observed(fresh), expected(run.reference), 'The server has strayed');
-      for (const device of devices.filter((one) => !run.troubles.has(one))) {
+      for (const device of hearing()) {
         await device.reaches(fresh);
         assert.deepEqual(comparable(device.view()), comparable(fresh), 'A device has strayed');
       }

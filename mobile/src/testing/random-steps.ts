@@ -46,7 +46,7 @@ export const randomStep = weighted<any>(
   [40, step('tap', { tap })],
   [15, step('spoilt tap', { tap, fault: oneOf('lose request', 'lose reply', 'resend') })],
   [10, step('race', { tap, other: tap })],
-  [5, step('late reply', { tap, other: tap })],
+  [10, step('late reply', { tap, other: tap })],
   [5, step('lost order', { tap, plates, then: oneOf('reload', 'reconnect', 'change the cart') })],
   [6, step('freeze', { device })],
   [2, step('cut', { device })],
