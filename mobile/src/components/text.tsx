@@ -28,6 +28,6 @@ export function Text({
 const kinds = StyleSheet.create(letterings);
 
 const styles = StyleSheet.create({
-  centered: { textAlign: 'center' },
+  centered: { textAlign: 'center', maxWidth: '100%' },
   struck: { textDecorationLine: 'line-through' },
 });

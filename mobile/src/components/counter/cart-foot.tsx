@@ -72,7 +72,7 @@ export function CartToggle({ cart, open, onPress }: ToggleProps) {
   return (
     <Tappable
       testID="cart"
-      aria-label={`Cart: ${counted(plates, 'plate')}, ${total}`}
+      aria-label={`Cart, plates and total: ${plates} · ${total}`}
       aria-expanded={open}
       onPress={onPress}
       style={styles.toggle}

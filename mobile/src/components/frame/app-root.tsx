@@ -42,13 +42,12 @@ export function AppRoot({ children }: PropsWithChildren) {
   return (
     <GestureHandlerRootView style={styles.page}>
       <StatusBar style="dark" />
-      <Toasts>
-        <PaperProvider theme={paperTheme} settings={paperSettings}>
-          <KeyboardAvoidingView behavior="padding" style={styles.page}>
-            {ready && children}
-          </KeyboardAvoidingView>
-        </PaperProvider>
-      </Toasts>
+      <PaperProvider theme={paperTheme} settings={paperSettings}>
+        <KeyboardAvoidingView behavior="padding" style={styles.page}>
+          {ready && children}
+        </KeyboardAvoidingView>
+      </PaperProvider>
+      <Toasts />
     </GestureHandlerRootView>
   );
 }

@@ -1,4 +1,4 @@
-import { STATUS_WORDS, type Order } from '@kitchen/core';
+import type { Order } from '@kitchen/core';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -17,11 +17,9 @@ interface Props {
 
 export const OrderRow = memo(function OrderRow({ order, selected, onOpen }: Props) {
   const lines = useDay((snapshot) => linesInWords(snapshot, order.lines));
-  const spoken = [`Order ${order.number}`, order.label, STATUS_WORDS[order.status], lines];
   return (
     <Tappable
       testID={`order-${order.number}`}
-      aria-label={spoken.filter(Boolean).join(', ')}
       aria-current={selected}
       onPress={() => onOpen(order)}
       style={[styles.row, selected && styles.selected]}

@@ -27,7 +27,6 @@ const Undo = memo(function Undo({ handOver }: { handOver: HandOver }) {
     <Tappable
       {...undo}
       testID={`undo-${number}-${station}`}
-      aria-label={`Undo #${number} ${station}`}
       aria-busy={busy}
       rippleColor={colors.onDarkEdge}
       style={[styles.undo, undo.disabled && styles.off]}

@@ -1,0 +1,249 @@
+import type { Page } from 'playwright-core';
+import { describe, expect, test } from 'vitest';
+
+import { ok } from '../backend/src/testing';
+import { openKitchen, staffDevice } from './support/kitchen';
+import {
+  button,
+  byId,
+  PHONE,
+  scanQr,
+  sees,
+  submitOrder,
+  TABLET,
+  tapItems,
+} from './support/screens';
+import { tapsDuring } from './support/taps';
+
+const quantity = (page: Page, item: string) =>
+  page.getByRole('textbox', { name: `Quantity of ${item}` });
+const rowNumbers = async (page: Page) =>
+  (
+    await page
+      .getByTestId(/^order-\d+$/)
+      .filter({ visible: true })
+      .evaluateAll((rows) =>
+        rows.map(
+          (row) => [row.getBoundingClientRect().top, row.getAttribute('data-testid')] as const,
+        ),
+      )
+  )
+    .sort(([a], [b]) => a - b)
+    .map(([, id]) => Number(id!.slice('order-'.length)));
+
+describe.each([
+  ['phone', PHONE],
+  ['tablet', TABLET],
+])('on a %s', (_, size) => {
+  test('each common sale takes no more taps than promised', async () => {
+    const kitchen = await openKitchen({ Roti: 50 });
+    const page = await staffDevice(kitchen.url, kitchen.counter, size);
+
+    const onePlate = await tapsDuring(page, async () => {
+      await tapItems(page, 'Dal');
+      await submitOrder(page);
+    });
+    await byId(page, 'new-order').click();
+    const threePaid = await tapsDuring(page, async () => {
+      await tapItems(page, 'Dal', 'Roti', 'Chai');
+      await page.getByRole('radio', { name: 'Paid', exact: true }).click();
+      await submitOrder(page);
+    });
+    await byId(page, 'new-order').click();
+    const tenOfOne = await tapsDuring(page, async () => {
+      await tapItems(page, 'Roti');
+      if (size === PHONE) await byId(page, 'cart').click();
+      await quantity(page, 'Roti').click();
+      await expect
+        .poll(() =>
+          quantity(page, 'Roti').evaluate(
+            (input: HTMLInputElement) => input.selectionEnd! - input.selectionStart!,
+          ),
+        )
+        .toBe(1);
+      await page.keyboard.type('10');
+      await submitOrder(page);
+    });
+    await byId(page, 'new-order').click();
+    const lastQr = await tapsDuring(page, async () => {
+      await byId(page, 'last-qr').click();
+      await sees(byId(page, 'order-number'), '3');
+    });
+
+    expect({ onePlate, threePaid, tenOfOne, lastQr }).toEqual({
+      onePlate: 2,
+      threePaid: 5,
+      tenOfOne: size === PHONE ? 4 : 3,
+      lastQr: 1,
+    });
+    const { orders } = await kitchen.snapshot();
+    expect(orders.map((order) => [order.total_cents, order.payment])).toEqual([
+      [200, 'to_be_paid'],
+      [280, 'paid'],
+      [500, 'to_be_paid'],
+    ]);
+    expect(await scanQr(byId(page, 'order-qr'))).toBe(
+      `${kitchen.url}/track/${orders[2].track_token}`,
+    );
+  });
+
+  test('a double tap on Submit places one order and leaves its QR showing', async () => {
+    const kitchen = await openKitchen();
+    const page = await staffDevice(kitchen.url, kitchen.counter, size);
+    await tapItems(page, 'Dal');
+    const submit = (await byId(page, 'submit-order').boundingBox())!;
+    const [x, y] = [submit.x + submit.width / 2, submit.y + submit.height / 2];
+    await page.mouse.dblclick(x, y);
+    const qr = (await byId(page, 'order-qr').locator('svg').boundingBox())!;
+    await page.mouse.click(x, y);
+
+    expect(qr.width).toBeGreaterThanOrEqual(220);
+    expect(await byId(page, 'order-number').innerText()).toBe('1');
+    expect(page.context().pages()).toHaveLength(1);
+    expect((await kitchen.snapshot()).orders).toHaveLength(1);
+  });
+});
+
+test('tiles keep their places as they sell out, and mark what is free, low or in the cart', async () => {
+  const kitchen = await openKitchen({ Dal: 11, Rice: 1 });
+  const water = await ok(
+    kitchen.admin.post('/menu', {
+      name: 'Water',
+      price_cents: 0,
+      station_id: kitchen.stations.Drinks.id,
+    }),
+  );
+  await ok(kitchen.admin.post('/day/items', { menu_item_id: water.id, qty: 99 }));
+  const page = await staffDevice(kitchen.url, kitchen.counter);
+  const places = () =>
+    Promise.all(
+      ['Dal', 'Rice', 'Roti', 'Chai', 'Water'].map((name) =>
+        byId(page, `item-${name}`).boundingBox(),
+      ),
+    );
+  const leftColour = (left: string) =>
+    byId(page, 'item-Dal')
+      .getByText(left)
+      .evaluate((text) => getComputedStyle(text).color);
+  const plenty = await leftColour('11 left');
+  const before = await places();
+
+  await kitchen.place({ Dal: 1, Rice: 1 });
+  await ok(
+    kitchen.admin.post('/day/sold-out', { day_item_id: kitchen.items.Chai.id, sold_out: true }),
+  );
+  await tapItems(page, 'Water', 'Water');
+  await sees(byId(page, 'item-Chai'), 'Sold out');
+  expect(await leftColour('10 left')).not.toBe(plenty);
+  expect(await byId(page, 'item-Water').getAttribute('aria-label')).toBe(
+    'Water, Free, 99 left, 2 in this order',
+  );
+  expect(await places()).toEqual(before);
+});
+
+test('a shortage names the item and brings the cart down to what is left', async () => {
+  const kitchen = await openKitchen({ Dal: 5 });
+  const page = await staffDevice(kitchen.url, kitchen.counter, TABLET);
+  await tapItems(page, 'Dal', 'Dal', 'Dal', 'Dal', 'Roti');
+  await kitchen.place({ Dal: 3 });
+  await byId(page, 'submit-order').click();
+  await sees(page, 'Dal: only 2 left');
+  expect(await quantity(page, 'Dal').inputValue()).toBe('2');
+  expect(await submitOrder(page)).toBe(2);
+  expect([await kitchen.left('Dal'), await kitchen.left('Roti')]).toEqual([0, 9]);
+});
+
+test('a quantity or label that cannot be used is explained, kept, and never sent', async () => {
+  const kitchen = await openKitchen({ Roti: 100 });
+  const page = await staffDevice(kitchen.url, kitchen.counter, TABLET);
+  await tapItems(page, 'Roti');
+  await quantity(page, 'Roti').clear();
+  await page.keyboard.type('60');
+  await byId(page, 'submit-order').click();
+  await sees(page, 'Check the quantities. At most 50');
+  expect(await quantity(page, 'Roti').inputValue()).toBe('60');
+
+  await quantity(page, 'Roti').fill('१२');
+  await page.getByLabel('Name or label').fill('The family by the far door');
+  await byId(page, 'submit-order').click();
+  await sees(page, 'Check the name or label. Use at most 20 characters');
+  expect((await kitchen.snapshot()).orders).toEqual([]);
+
+  await page.getByLabel('Name or label').fill(' ਹਰਜੀਤ ਸਿੰਘ ');
+  await submitOrder(page);
+  expect((await kitchen.snapshot()).orders).toMatchObject([
+    { label: 'ਹਰਜੀਤ ਸਿੰਘ', lines: [{ qty: 12 }] },
+  ]);
+});
+
+test('the cart sheet closes when it is dragged down, and keeps its lines', async () => {
+  const kitchen = await openKitchen();
+  const page = await staffDevice(kitchen.url, kitchen.counter);
+  await tapItems(page, 'Dal');
+  await byId(page, 'cart').click();
+  await byId(page, 'cart-handle').hover();
+  const { x, y } = (await byId(page, 'cart-handle').boundingBox())!;
+  await page.mouse.down();
+  await page.mouse.move(x + 180, y + 160, { steps: 8 });
+  await page.mouse.up();
+  await byId(page, 'cart-handle').waitFor({ state: 'detached' });
+  expect(await byId(page, 'cart').getAttribute('aria-label')).toBe(
+    'Cart, plates and total: 1 · ₹2',
+  );
+});
+
+test('Orders finds by number or label, filters to what is owed, and shows any QR', async () => {
+  const kitchen = await openKitchen({ Roti: 50 });
+  const orders = [];
+  for (let number = 1; number <= 12; number++) {
+    const details = {
+      label: number === 3 ? 'Blue scarf' : null,
+      payment: number % 4 === 0 ? 'to_be_paid' : 'paid',
+    };
+    orders.push(await kitchen.place({ Roti: 1 }, details));
+  }
+  await ok(kitchen.cancel(orders[7]));
+  const page = await staffDevice(kitchen.url, kitchen.counter, TABLET);
+  await button(page, 'Orders').click();
+  const search = page.getByLabel('Order number or label');
+
+  await page.getByRole('radio', { name: 'Only owed' }).click();
+  await expect.poll(() => rowNumbers(page)).toEqual([12, 4]);
+  await page.getByRole('radio', { name: 'All' }).click();
+  await search.fill('#1');
+  await expect.poll(() => rowNumbers(page)).toEqual([1, 12, 11, 10]);
+  await search.fill('blue');
+  await expect.poll(() => rowNumbers(page)).toEqual([3]);
+  await search.press('Enter');
+  await button(page, 'Show QR').click();
+  expect(await scanQr(byId(page, 'order-qr'))).toContain(orders[2].track_token);
+});
+
+test('changing or cancelling a Paid order says what to collect or refund, and spares the draft', async () => {
+  const kitchen = await openKitchen({ Dal: 2 });
+  await kitchen.place({ Dal: 2 }, { payment: 'paid' });
+  const page = await staffDevice(kitchen.url, kitchen.counter, TABLET);
+  await tapItems(page, 'Chai');
+  await button(page, 'Orders').click();
+  await byId(page, 'order-1').click();
+
+  await button(page, 'Edit').click();
+  await button(page, 'One less Dal').click();
+  await sees(page, 'Refund ₹2');
+  // The order still holds the second Dal, though none is left on sale.
+  await tapItems(page, 'Dal', 'Rice');
+  await button(page, 'Back').click();
+  await button(page, 'Keep editing').click();
+  await button(page, 'Save').click();
+  await sees(page, '#1 saved. Collect ₹1.50 more');
+  expect(await kitchen.left('Rice')).toBe(9);
+
+  await button(page, 'Cancel order').click();
+  await sees(page.getByRole('dialog'), 'Refund ₹5.50');
+  await byId(page, 'confirm').click();
+  await sees(page, '#1 cancelled. Refund ₹5.50');
+  // A tap at the top works while the toast is still there.
+  const back = (await button(page, 'Back').boundingBox())!;
+  await page.mouse.click(back.x + 20, back.y + 20);
+  expect(await quantity(page, 'Chai').inputValue()).toBe('1');
+});
