@@ -108,6 +108,8 @@ export function updateOrder(
 ): Promise<Order> {
   return write.as(caller, async (change) => {
     const { db } = change;
+    // A closed day's item is refused as such even when the order is unknown.
+    if (lines) await todaysItems(db, (await requireOpenDay(db)).id, itemIds(lines));
     const before = await todaysOrder(db, id);
     const touched = lines ? itemIds([...lines, ...before.lines]) : [];
     const itemOf = await todaysItems(db, before.day_id, touched);

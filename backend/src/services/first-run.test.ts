@@ -1,0 +1,68 @@
+import { expect, test } from 'vitest';
+
+import { ADMIN, apiClient, FIRST_RUN, ok, outcome, signIn } from '../testing';
+import { DURABLE, emptyServer, tally, times } from '../testing/for-vitest';
+
+test('a new server is empty, and its own machine can claim it without the code', async () => {
+  const { url } = await emptyServer();
+  const anyone = apiClient(url);
+  expect(await ok(anyone.get('/health'))).toEqual({ ok: true });
+  expect(await ok(anyone.get('/setup'))).toEqual({ needed: true, needs_code: false });
+  expect(await ok(anyone.get('/auth/names'))).toEqual({ kitchen_name: null, names: [] });
+
+  const created = await anyone.post('/setup', { ...FIRST_RUN, currency: undefined });
+  expect(created).toMatchObject({ status: 201, body: { name: 'Seva Kitchen', currency: 'USD' } });
+  expect(await ok(anyone.get('/setup'))).toEqual({ needed: false, needs_code: false });
+  expect(await ok((await signIn(url, ADMIN)).get('/day/snapshot'))).toEqual({
+    seq: 0,
+    now: '2027-01-15T06:30:00.000Z',
+    public_url: url,
+    kitchen: created.body,
+    stations: [],
+    day: null,
+    items: [],
+    orders: [],
+    totals: { orders: 0, paid_cents: 0, owed_cents: 0 },
+  });
+});
+
+test('ten simultaneous First runs make one kitchen and one admin', async () => {
+  const { url, db } = await emptyServer();
+  const replies = await times(10, (index) =>
+    apiClient(url).post('/setup', { ...FIRST_RUN, admin_name: `Admin ${index}` }),
+  );
+
+  expect(tally(replies.map(outcome))).toEqual({ 201: 1, '409 already_set_up': 9 });
+  expect(await db.selectFrom('kitchens').select('id').execute()).toHaveLength(1);
+  expect(await db.selectFrom('staff').select('role').execute()).toEqual([{ role: 'admin' }]);
+});
+
+test.each([
+  ['PUBLIC_URL is set', { PUBLIC_URL: 'https://kitchen.test' }, {}],
+  ['a proxy forwarded the call', {}, { 'x-forwarded-for': '127.0.0.1' }],
+  ['a trusted proxy forwarded it', { TRUST_PROXY: '127.0.0.1' }, { 'x-forwarded-for': '::1' }],
+  ['it carries Forwarded', {}, { forwarded: 'for=192.0.2.1' }],
+  ['it carries X-Real-IP', {}, { 'x-real-ip': '192.0.2.1' }],
+])('First run needs the setup code when %s', async (_, env, headers) => {
+  const { url, setupCode } = await emptyServer({ env });
+  const visitor = apiClient(url, undefined, headers);
+  expect(await ok(visitor.get('/setup'))).toEqual({ needed: true, needs_code: true });
+
+  for (const body of [FIRST_RUN, { ...FIRST_RUN, setup_code: 'WRONG' }, { setup_code: 7 }, null]) {
+    expect(outcome(await visitor.post('/setup', body))).toBe('403 setup_code_needed');
+  }
+  const setup_code = ` ${setupCode!.toLowerCase().replace(/..../, '$& ')}`;
+  expect(outcome(await visitor.post('/setup', { setup_code }))).toBe('400 invalid');
+  expect(outcome(await visitor.post('/setup', { ...FIRST_RUN, setup_code }))).toBe('201');
+  expect(outcome(await visitor.post('/setup', FIRST_RUN))).toBe('409 already_set_up');
+});
+
+test('a setup link that was printed before a restart still works', async () => {
+  const server = await emptyServer({
+    storage: DURABLE,
+    env: { PUBLIC_URL: 'https://kitchen.test' },
+  });
+  await server.restart();
+  const claim = { ...FIRST_RUN, setup_code: server.setupCode };
+  expect(outcome(await apiClient(server.url).post('/setup', claim))).toBe('201');
+});
