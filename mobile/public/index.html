@@ -45,6 +45,10 @@
         display: flex;
         flex: 1;
       }
+      /* The toast library turns pointer events back on inside its layer. */
+      #toasts * {
+        pointer-events: none !important;
+      }
       #starting {
         margin: auto;
         padding: 24px;

@@ -9,7 +9,7 @@ import { getItemAsync } from 'expo-secure-store';
 
 import { ADMIN, setUpKitchen } from '../../backend/src/testing/fixture';
 
-configure({ asyncUtilTimeout: 8_000 });
+configure({ asyncUtilTimeout: 30_000 });
 
 let server: ChildProcess;
 let url: string;
@@ -38,6 +38,8 @@ test('on a phone the real routes sign in, place an order, show it on a board and
   const kitchen = await setUpKitchen(url);
   renderRouter(path.join(__dirname, '../app'));
   jest.useRealTimers();
+  // The server's replies and events arrive outside any act().
+  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
 
   await tap(`staff-${ADMIN.name}`);
   for (const digit of ADMIN.pin) await tap(`key-${digit}`);

@@ -112,7 +112,7 @@ const styles = StyleSheet.create({
   header: { paddingHorizontal: space[16], paddingVertical: space[8] },
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space[8] },
   marks: { minHeight: space[24] },
-  grow: { flexGrow: 1, flexShrink: 1 },
+  grow: { flexGrow: 1, maxWidth: '100%' },
   age: {
     minWidth: 76,
     paddingHorizontal: space[8],
@@ -135,5 +135,5 @@ const styles = StyleSheet.create({
     borderRadius: corners.control,
     backgroundColor: colors.action,
   },
-  name: { flex: 1 },
+  name: { flex: 1, minWidth: 0 },
 });

@@ -44,5 +44,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: space[16],
     paddingVertical: space[8],
   },
-  total: { flexShrink: 1 },
+  total: { maxWidth: '100%' },
 });
