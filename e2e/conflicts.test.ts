@@ -2,7 +2,7 @@ import { expect, test } from 'vitest';
 
 import { ok } from '../backend/src/testing';
 import { openKitchen, staffDevice } from './support/kitchen';
-import { button, byId, sees, tapItems } from './support/screens';
+import { button, byId, goTo, sees, tapItems } from './support/screens';
 import { badWifi } from './support/wifi';
 
 async function lookingAtOrder(role: 'counter' | 'pickup') {
@@ -70,4 +70,25 @@ test('Undo is offered after a lost reply, and says when it came too late', async
   await overtaken('undo-1-Tandoor', '/undo', () => kitchen.server.clock.advance(10_001));
   await sees(page, 'It is too late to undo that hand-over');
   await sees(page, 'Collected 12:00');
+});
+
+test.each([-1, 1])("Undo works with the device's clock %i hour off", async (hours) => {
+  const { kitchen, page } = await lookingAtOrder('pickup');
+  await page.clock.setFixedTime(kitchen.server.clock.now() + hours * 3_600_000);
+  await page.reload();
+  await byId(page, 'hand-over-Tandoor').click();
+  await byId(page, 'undo-1-Tandoor').click();
+  await button(page, 'Hand over Tandoor').waitFor();
+  expect((await kitchen.snapshot()).orders[0]).toMatchObject({ version: 3, completed_at: null });
+});
+
+test('an order overtaken by Close day says so, and its cart does not reach the next day', async () => {
+  const { kitchen, page, overtaken } = await lookingAtOrder('counter');
+  await goTo(page, 'Counter');
+  await tapItems(page, 'Dal');
+  await overtaken('submit-order', 'POST /orders', () => ok(kitchen.admin.post('/day/close')));
+  await sees(page.getByRole('alert'), /day/i);
+  await sees(page, 'Ask an admin to open the day');
+  await kitchen.openDay();
+  await sees(byId(page, 'cart'), '0 · ₹0');
 });
