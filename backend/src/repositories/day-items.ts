@@ -72,6 +72,10 @@ export const addToCounts = prepared((db, by: CountChanges) =>
     .where('id', '=', by.id),
 );
 
+export async function savePrice(db: Db, { id, price_cents }: DayItem): Promise<void> {
+  await db.updateTable('day_items').set({ price_cents }).where('id', '=', id).execute();
+}
+
 export async function saveSoldOut(db: Db, id: string, soldOut: boolean): Promise<void> {
   await db
     .updateTable('day_items')

@@ -1,8 +1,11 @@
-import type { Kitchen, UpdateKitchenRequest } from '@kitchen/core';
+import { LIMITS, minorDigits, type Kitchen, type UpdateKitchenRequest } from '@kitchen/core';
 
 import type { Caller } from '../auth/access';
 import { refused } from '../errors';
+import { listDayItems, savePrice } from '../repositories/day-items';
+import { findOpenDay } from '../repositories/days';
 import { saveKitchen, theKitchen } from '../repositories/kitchen';
+import { listMenu, saveMenuItem } from '../repositories/menu';
 import { anyOrderExists } from '../repositories/order-reads';
 import { listStations } from '../repositories/stations';
 import type { Context } from './context';
@@ -14,6 +17,20 @@ export async function emitKitchenUpdated({ db, emit }: Change): Promise<void> {
     kitchen: await theKitchen(db),
     stations: await listStations(db),
   });
+}
+
+/** Prices keep the number that was typed, as nearly as the new currency allows: $500 is ¥500. */
+async function keepTypedPrices({ db, emit }: Change, from: string, to: string): Promise<void> {
+  if (minorDigits(from) === minorDigits(to)) return;
+  function repriced<Item extends { price_cents: number }>(item: Item): Item {
+    const cents = Math.round((item.price_cents * 10 ** minorDigits(to)) / 10 ** minorDigits(from));
+    return { ...item, price_cents: Math.min(cents, LIMITS.priceCents) };
+  }
+  for (const item of await listMenu(db)) await saveMenuItem(db, repriced(item));
+  const day = await findOpenDay(db);
+  const items = day ? (await listDayItems(db, day.id)).map(repriced) : [];
+  for (const item of items) await savePrice(db, item);
+  if (items.length > 0) emit({ type: 'stock.changed', items });
 }
 
 export function updateKitchen(
@@ -29,6 +46,7 @@ export function updateKitchen(
     }
     await saveKitchen(change.db, kitchen);
     await emitKitchenUpdated(change);
+    await keepTypedPrices(change, before.currency, kitchen.currency);
     return kitchen;
   });
 }
