@@ -12,8 +12,11 @@ export async function listMenu(db: Db): Promise<MenuItem[]> {
   return rows.map((row) => ({ ...row, archived: row.archived === 1 }));
 }
 
-export async function insertMenuItem(db: Db, item: AddMenuItemRequest): Promise<MenuItem> {
-  const row = newRowIn(db, 'menu_items');
+export async function insertMenuItem(
+  db: Db,
+  { id, ...item }: AddMenuItemRequest,
+): Promise<MenuItem> {
+  const row = newRowIn(db, 'menu_items', id);
   await db
     .insertInto('menu_items')
     .values({ ...row, ...item, archived: 0 })

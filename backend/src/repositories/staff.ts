@@ -26,11 +26,12 @@ export function findActiveStaff(db: Db, name: string): Promise<StaffRecord | und
 export function insertStaff(
   db: Db,
   person: Pick<StaffRecord, 'name' | 'role' | 'pin_hash' | 'created_at'>,
+  id?: string,
 ): Promise<StaffRecord> {
   return db
     .insertInto('staff')
     .values({
-      ...newRowIn(db, 'staff'),
+      ...newRowIn(db, 'staff', id),
       ...person,
       name_key: nameKey(person.name),
       active: 1,

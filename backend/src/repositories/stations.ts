@@ -13,8 +13,13 @@ export async function listStations(db: Db): Promise<Station[]> {
   return rows.map((row) => ({ ...row, archived: row.archived === 1 }));
 }
 
-export async function insertStation(db: Db, name: string, sort: number): Promise<Station> {
-  const row = newRowIn(db, 'stations');
+export async function insertStation(
+  db: Db,
+  name: string,
+  sort: number,
+  id?: string,
+): Promise<Station> {
+  const row = newRowIn(db, 'stations', id);
   await db
     .insertInto('stations')
     .values({ ...row, name, sort, archived: 0 })

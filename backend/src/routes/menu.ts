@@ -11,9 +11,14 @@ export function menuRoutes(app: Api, context: Context): void {
 
   app.post(
     '/menu',
-    call('admin', 'Add a menu item', { body: AddMenuItemRequest, response: { 201: MenuItem } }),
-    async ({ caller, body }, reply) =>
-      reply.code(201).send(await addMenuItem(context, caller, body)),
+    call('admin', 'Add a menu item. A repeat answers 200.', {
+      body: AddMenuItemRequest,
+      response: { 200: MenuItem, 201: MenuItem },
+    }),
+    async ({ caller, body }, reply) => {
+      const { row, repeated } = await addMenuItem(context, caller, body);
+      return reply.code(repeated ? 200 : 201).send(row);
+    },
   );
 
   app.put(

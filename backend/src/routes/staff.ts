@@ -11,8 +11,14 @@ export function staffRoutes(app: Api, context: Context): void {
 
   app.post(
     '/staff',
-    call('admin', 'Add a staff member', { body: AddStaffRequest, response: { 201: Staff } }),
-    async ({ caller, body }, reply) => reply.code(201).send(await addStaff(context, caller, body)),
+    call('admin', 'Add a staff member. A repeat answers 200.', {
+      body: AddStaffRequest,
+      response: { 200: Staff, 201: Staff },
+    }),
+    async ({ caller, body }, reply) => {
+      const { row, repeated } = await addStaff(context, caller, body);
+      return reply.code(repeated ? 200 : 201).send(row);
+    },
   );
 
   app.put(

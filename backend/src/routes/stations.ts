@@ -13,9 +13,14 @@ export function stationRoutes(app: Api, context: Context): void {
 
   app.post(
     '/stations',
-    call('admin', 'Add a station', { body: AddStationRequest, response: { 201: Station } }),
-    async ({ caller, body }, reply) =>
-      reply.code(201).send(await addStation(context, caller, body)),
+    call('admin', 'Add a station. A repeat answers 200.', {
+      body: AddStationRequest,
+      response: { 200: Station, 201: Station },
+    }),
+    async ({ caller, body }, reply) => {
+      const { row, repeated } = await addStation(context, caller, body);
+      return reply.code(repeated ? 200 : 201).send(row);
+    },
   );
 
   app.put(

@@ -6,6 +6,7 @@ import { notFound, refused } from '../errors';
 import { insertMenuItem, listMenu, saveMenuItem } from '../repositories/menu';
 import { listStations } from '../repositories/stations';
 import type { Context } from './context';
+import { repeatOf, type Added } from './repeats';
 
 export const wholeMenu = ({ db }: Context): Promise<MenuItem[]> => listMenu(db);
 
@@ -24,10 +25,12 @@ export function addMenuItem(
   { write }: Context,
   caller: Caller,
   item: AddMenuItemRequest,
-): Promise<MenuItem> {
+): Promise<Added<MenuItem>> {
   return write.as(caller, async ({ db }) => {
+    const stored = item.id && (await listMenu(db)).find(({ id }) => id === item.id);
+    if (stored) return repeatOf(stored, item);
     await requireActiveStation(db, item.station_id);
-    return insertMenuItem(db, item);
+    return { row: await insertMenuItem(db, item), repeated: false };
   });
 }
 

@@ -1,7 +1,7 @@
 import type { AddStaffRequest, Staff, UpdateStaffRequest } from '@kitchen/core';
 
 import type { Caller } from '../auth/access';
-import { hashPin } from '../auth/pins';
+import { hashPin, pinMatches } from '../auth/pins';
 import { isoTime } from '../clock';
 import { flag, type Db } from '../db/tables';
 import { notFound, refused } from '../errors';
@@ -16,7 +16,11 @@ import {
   type StaffRecord,
 } from '../repositories/staff';
 import type { Context } from './context';
+import { idReused, repeatOf, type Added } from './repeats';
 import type { Change } from './write-path';
+
+/** A repeat says whether its PIN is right, so a later one would be a way to guess with no lock. */
+const REPEAT_WITHIN_MS = 60_000;
 
 export const isLocked = (person: StaffRecord, now: number) => (person.locked_until ?? now) > now;
 
@@ -50,17 +54,25 @@ export async function signedInStaff({ db, clock }: Context, caller: Caller): Pro
 }
 
 export async function addStaff(
-  { write }: Context,
+  { write, clock }: Context,
   caller: Caller,
-  { name, role, pin }: AddStaffRequest,
-): Promise<Staff> {
+  { id, name, role, pin }: AddStaffRequest,
+): Promise<Added<Staff>> {
   const pin_hash = await hashPin(pin);
-  return write.as(caller, async ({ db, now, emit }) => {
+  const { row, repeated } = await write.as(caller, async ({ db, now, emit }) => {
+    const stored = id && (await findStaff(db, id));
+    if (stored) {
+      if (now - stored.created_at > REPEAT_WITHIN_MS) throw idReused(stored);
+      return repeatOf(stored, { name, role });
+    }
     await requireFreeName(db, name);
-    const person = await insertStaff(db, { name, role, pin_hash, created_at: now });
+    const person = await insertStaff(db, { name, role, pin_hash, created_at: now }, id);
     emit({ type: 'staff.updated', staff_id: person.id });
-    return toStaff(person, now);
+    return { row: person, repeated: false };
   });
+  // Slow, so outside the lock. A repeat has changed nothing.
+  if (repeated && !(await pinMatches(row.pin_hash, pin))) throw idReused(row);
+  return { row: toStaff(row, clock.now()), repeated };
 }
 
 async function changeStaff(

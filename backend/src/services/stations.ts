@@ -14,6 +14,7 @@ import { listMenu } from '../repositories/menu';
 import { insertStation, listStations, saveStation } from '../repositories/stations';
 import type { Context } from './context';
 import { emitKitchenUpdated } from './kitchen';
+import { repeatOf, type Added } from './repeats';
 
 export const allStations = ({ db }: Context): Promise<Station[]> => listStations(db);
 
@@ -25,13 +26,16 @@ function sortAfter(last: Station | undefined): number {
 export function addStation(
   { write }: Context,
   caller: Caller,
-  { name, sort }: AddStationRequest,
-): Promise<Station> {
+  { id, ...asked }: AddStationRequest,
+): Promise<Added<Station>> {
   return write.as(caller, async (change) => {
-    const last = (await listStations(change.db)).at(-1);
-    const station = await insertStation(change.db, name, sort ?? sortAfter(last));
+    const stations = await listStations(change.db);
+    const stored = stations.find((station) => station.id === id);
+    if (stored) return repeatOf(stored, asked);
+    const sort = asked.sort ?? sortAfter(stations.at(-1));
+    const row = await insertStation(change.db, asked.name, sort, id);
     await emitKitchenUpdated(change);
-    return station;
+    return { row, repeated: false };
   });
 }
 

@@ -109,26 +109,28 @@ export type SoldOutRequest = z.infer<typeof SoldOutRequest>;
 export const CloseDayRequest = z.object({ day_id: field.id.optional() });
 export type CloseDayRequest = z.infer<typeof CloseDayRequest>;
 
-export const AddStationRequest = z.object({ name: field.name, sort: field.sort.optional() });
+const station = { name: field.name, sort: field.sort.optional() };
+
+export const AddStationRequest = z.object({ id: field.id.optional(), ...station });
 export type AddStationRequest = z.infer<typeof AddStationRequest>;
 
-export const UpdateStationRequest = anyOf({ ...AddStationRequest.shape, archived: z.boolean() });
+export const UpdateStationRequest = anyOf({ ...station, archived: z.boolean() });
 export type UpdateStationRequest = z.infer<typeof UpdateStationRequest>;
 
-export const AddMenuItemRequest = z.object({
-  name: field.name,
-  price_cents: field.priceCents,
-  station_id: field.id,
-});
+const menuItem = { name: field.name, price_cents: field.priceCents, station_id: field.id };
+
+export const AddMenuItemRequest = z.object({ id: field.id.optional(), ...menuItem });
 export type AddMenuItemRequest = z.infer<typeof AddMenuItemRequest>;
 
-export const UpdateMenuItemRequest = anyOf({ ...AddMenuItemRequest.shape, archived: z.boolean() });
+export const UpdateMenuItemRequest = anyOf({ ...menuItem, archived: z.boolean() });
 export type UpdateMenuItemRequest = z.infer<typeof UpdateMenuItemRequest>;
 
-export const AddStaffRequest = z.object({ name: field.name, role: Role, pin: field.pin });
+const person = { name: field.name, role: Role, pin: field.pin };
+
+export const AddStaffRequest = z.object({ id: field.id.optional(), ...person });
 export type AddStaffRequest = z.infer<typeof AddStaffRequest>;
 
-export const UpdateStaffRequest = anyOf({ ...AddStaffRequest.shape, active: z.boolean() });
+export const UpdateStaffRequest = anyOf({ ...person, active: z.boolean() });
 export type UpdateStaffRequest = z.infer<typeof UpdateStaffRequest>;
 
 export const UpdateKitchenRequest = anyOf({

@@ -1,0 +1,71 @@
+import { randomUUID } from 'node:crypto';
+
+import { describe, expect, test } from 'vitest';
+
+import { ok, outcome, signIn } from '../testing';
+import { openKitchen, tally, times } from '../testing/for-vitest';
+
+const MANJIT = { name: 'Manjit', role: 'pickup', pin: '1111' };
+
+describe.each([
+  ['/stations', () => ({ name: 'Sweets' }), [{ sort: 99 }]],
+  [
+    '/menu',
+    ({ Curry }) => ({ name: 'Kheer', price_cents: 120, station_id: Curry.id }),
+    [{ price_cents: 150 }, { station_id: randomUUID() }],
+  ],
+  ['/staff', () => MANJIT, [{ role: 'admin' }, { pin: '2222' }]],
+])('POST %s with an id', (path, bodyFor, differences) => {
+  test('adds one row however often it is sent, and a repeat tells nobody', async () => {
+    const { admin, stations, snapshot } = await openKitchen();
+    const before = await ok(admin.get(path));
+    const body = { id: randomUUID(), ...bodyFor(stations) };
+    const replies = await times(5, () => admin.post(path, body));
+    expect(tally(replies.map(outcome))).toEqual({ 200: 4, 201: 1 });
+
+    const { seq } = await snapshot();
+    const row = await ok(admin.post(path, body));
+    expect(row).toMatchObject({ id: body.id, name: body.name });
+    expect(await ok(admin.get(path))).toEqual([...before, row]);
+    expect((await snapshot()).seq).toBe(seq);
+  });
+
+  test('refuses other contents under that id, and changes nothing', async () => {
+    const { admin, stations } = await openKitchen();
+    const body = { id: randomUUID(), ...bodyFor(stations) };
+    const row = await ok(admin.post(path, body));
+    for (const difference of [{ name: 'Other' }, ...differences]) {
+      const reply = await admin.post(path, { ...body, ...difference });
+      expect(outcome(reply)).toBe('409 id_reused');
+      expect(reply.body.message).toBe(`An earlier attempt was already saved as ${body.name}`);
+    }
+    expect(await ok(admin.post(path, body))).toEqual(row);
+  });
+
+  test("leaves a row's id out of reach of an update", async () => {
+    const { admin, stations } = await openKitchen();
+    const { id } = await ok(admin.post(path, bodyFor(stations)));
+    const update = { id: randomUUID(), name: 'Other' };
+    expect(await ok(admin.put(`${path}/${id}`, update))).toMatchObject({ id, name: 'Other' });
+  });
+});
+
+test('a refused name does not use up its id, and with no id a repeat is name_taken', async () => {
+  const { admin, url } = await openKitchen();
+  const id = randomUUID();
+  const taken = await admin.post('/staff', { id, ...MANJIT, name: 'Priya' });
+  expect(outcome(taken)).toBe('409 name_taken');
+  expect(outcome(await admin.post('/staff', { id, ...MANJIT }))).toBe('201');
+  expect(outcome(await admin.post('/staff', MANJIT))).toBe('409 name_taken');
+  expect((await signIn(url, MANJIT)).id).toBe(id);
+});
+
+test("after a minute, a repeat no longer says whether it has someone's PIN", async () => {
+  const { admin, clock } = await openKitchen();
+  const body = { id: randomUUID(), ...MANJIT };
+  await ok(admin.post('/staff', body));
+  clock.advance(60_000);
+  expect(outcome(await admin.post('/staff', body))).toBe('200');
+  clock.advance(1);
+  expect(outcome(await admin.post('/staff', body))).toBe('409 id_reused');
+});
