@@ -11,7 +11,7 @@ export function inUse<Row extends { archived: boolean }>(rows: readonly Row[]): 
   return rows.filter((row) => !row.archived);
 }
 
-/** Volunteers can't tell two of one name apart, and a second Save after a lost reply would make one. */
+/** Volunteers can't tell two of one name apart. */
 function unusedName(rows: readonly Named[], edited: Named | undefined, message: string) {
   const taken = new Set(inUse(rows).map((row) => nameKey(row.name)));
   if (edited && !edited.archived) taken.delete(nameKey(edited.name));

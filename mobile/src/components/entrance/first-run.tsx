@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { field } from '@kitchen/core';
+import { field, type FirstRunRequest } from '@kitchen/core';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { ScrollView, StyleSheet } from 'react-native';
@@ -31,6 +31,12 @@ const FirstRunForm = z
     message: 'The two PINs differ',
   });
 
+/** A browser that sends First run twice hears only that the kitchen is already set up. */
+async function isOurKitchen({ kitchen_name, admin_name }: FirstRunRequest) {
+  const door = await device.api.auth.names();
+  return door.kitchen_name === kitchen_name && door.names.includes(admin_name);
+}
+
 interface Props {
   needsCode: boolean;
   /** The setup code, if the link that opened the app carried it. */
@@ -59,6 +65,7 @@ export function FirstRun({ needsCode, linkCode, onDone }: Props) {
       try {
         await device.api.auth.firstRun({ ...request, setup_code: setup_code || undefined });
       } catch (error) {
+        if (refusalIn(error, 'already_set_up') && (await isOurKitchen(request))) return;
         const refusal = refusalIn(error, 'setup_code_needed');
         if (!refusal) throw error;
         setCodeRefused(true);

@@ -15,6 +15,7 @@ import { device } from '@/stores/this-device';
 import { tell } from '@/stores/toast';
 
 import { AfterRead, FormButtons, FormScreen, NothingToEdit } from '../parts/form-screen';
+import { startedWith, unlessAlreadySo } from './already-so';
 
 const PLACE = { title: 'Sell it today?', home: '/admin' } as const;
 
@@ -24,7 +25,8 @@ function CountForm({ item }: { item: MenuItem }) {
   const save = useSave(
     form,
     async ({ qty }) => {
-      await device.api.day.addItem({ menu_item_id: item.id, qty });
+      const count = { menu_item_id: item.id, qty };
+      await unlessAlreadySo(device.api.day.addItem(count), 'already_on_sale', startedWith([count]));
       tell('good', `${item.name} is on sale`);
       exit.saved();
     },

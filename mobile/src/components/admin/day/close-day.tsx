@@ -1,5 +1,5 @@
 import { counted, isOpen, type Day } from '@kitchen/core';
-import { router } from 'expo-router';
+import { router, useNavigation } from 'expo-router';
 import { useState } from 'react';
 
 import { Button } from '@/components/button';
@@ -7,6 +7,8 @@ import { Confirm } from '@/components/confirm';
 import { useAmount, useDay } from '@/hooks/use-day';
 import { useWrite } from '@/hooks/use-write';
 import { device } from '@/stores/this-device';
+
+import { unlessAlreadySo } from './already-so';
 
 function useLooseEnds(): string {
   const open = useDay(({ orders }) => orders.filter(isOpen).length);
@@ -39,11 +41,15 @@ function Question({
 }
 
 export function CloseDay({ day }: { day: Day }) {
+  const navigation = useNavigation();
   const [asking, setAsking] = useState(false);
   const close = useWrite(async () => {
     try {
       // The id keeps a late tap from closing the next day.
-      await device.api.day.close({ day_id: day.id });
+      const call = device.api.day.close({ day_id: day.id });
+      await unlessAlreadySo(call, 'day_closed', (snapshot) => snapshot.day === null);
+      // The event may have come long before, and the admin moved on.
+      if (!navigation.isFocused()) return;
       router.replace({ pathname: '/admin/reports', params: { day: day.id } });
     } finally {
       setAsking(false);

@@ -19,6 +19,7 @@ import { space, widths } from '@/theme/tokens';
 
 import { AfterRead, FormScreen } from '../parts/form-screen';
 import { byStation, GroupedList, type Entry } from '../parts/grouped-list';
+import { startedWith, unlessAlreadySo } from './already-so';
 import { CountRow } from './count-row';
 
 const PLACE = { title: 'Starting counts', home: '/admin' } as const;
@@ -58,14 +59,13 @@ function Counts({ items }: { items: MenuItem[] }) {
     setWanted(entries[index]?.id);
   }
 
-  async function openWith(counts: Record<string, number>) {
+  async function openWith(typed: Record<string, number>) {
     if (!isDirty && rows[0]) {
       form.setError(rows[0].id, { message: 'Type how many plates are ready' });
       return showFirstProblem({ [rows[0].id]: true });
     }
-    await device.api.day.open({
-      counts: items.map(({ id }) => ({ menu_item_id: id, qty: counts[id] ?? 0 })),
-    });
+    const counts = items.map(({ id }) => ({ menu_item_id: id, qty: typed[id] ?? 0 }));
+    await unlessAlreadySo(device.api.day.open({ counts }), 'day_already_open', startedWith(counts));
     tell('good', 'The day is open. The Counter can take orders.');
     exit.saved();
   }

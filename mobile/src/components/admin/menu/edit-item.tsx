@@ -5,6 +5,7 @@ import { Controller, useForm, useWatch } from 'react-hook-form';
 import { Button } from '@/components/button';
 import { BoundField } from '@/components/field';
 import { Column } from '@/components/frame/screen';
+import { useAdd } from '@/hooks/use-add';
 import { useAmount, useDay } from '@/hooks/use-day';
 import { useExit } from '@/hooks/use-exit';
 import { useMenu, type MenuRead } from '@/hooks/use-read';
@@ -20,6 +21,7 @@ import { Labelled } from '../parts/labelled';
 import { StationChoice } from './station-choice';
 
 const HOME = '/admin/menu';
+const BESIDE = { id_reused: 'name' } as const;
 
 interface Props {
   title: string;
@@ -34,8 +36,10 @@ function ItemForm({ title, menu, item, taking }: Props) {
   const dayIsOpen = useDay(({ day }) => day !== null);
   const isInToday = useDay(({ items }) => items.some((today) => today.menu_item_id === item?.id));
   const amount = useAmount();
+  const { update } = device.api.menu;
+  const { add, others } = useAdd(device.api.menu);
   const form = useForm({
-    resolver: zodResolver(menuItemForm({ currency, menu, stations }, item)),
+    resolver: zodResolver(menuItemForm({ currency, menu: others(menu), stations }, item)),
     defaultValues: {
       name: item?.name ?? '',
       price_cents: item ? plainAmount(item.price_cents, currency) : '',
@@ -48,7 +52,6 @@ function ItemForm({ title, menu, item, taking }: Props) {
     useWatch({ control, name: 'price_cents' }),
   );
   const exit = useExit(HOME, isDirty);
-  const { add, update } = device.api.menu;
 
   const standing = isInToday
     ? 'A change applies from the next day'
@@ -60,25 +63,35 @@ function ItemForm({ title, menu, item, taking }: Props) {
     if (isInToday) tell('notice', 'Saved. It applies from the next day.');
   }
 
-  const save = useSave(form, async (values) => {
-    if (!item) {
-      const { id } = await taking(add(values));
-      return exit.saved(dayIsOpen ? { pathname: '/admin/add-to-day', params: { id } } : undefined);
-    }
-    const changes = touched(values, dirtyFields);
-    if (item.archived) await change(item, { ...changes, archived: false });
-    else if (changes) await change(item, changes);
-    exit.saved();
-  });
-  const saveAndStay = useSave(form, async (values) => {
-    await taking(add(values));
-    tell('good', `Added ${values.name}`);
-    form.reset(
-      { name: '', price_cents: '', station_id: values.station_id },
-      { keepFieldsRef: true },
-    );
-    form.setFocus('name');
-  });
+  const save = useSave(
+    form,
+    async (values) => {
+      if (!item) {
+        const { id } = await taking(add(values));
+        return exit.saved(
+          dayIsOpen ? { pathname: '/admin/add-to-day', params: { id } } : undefined,
+        );
+      }
+      const changes = touched(values, dirtyFields);
+      if (item.archived) await change(item, { ...changes, archived: false });
+      else if (changes) await change(item, changes);
+      exit.saved();
+    },
+    BESIDE,
+  );
+  const saveAndStay = useSave(
+    form,
+    async (values) => {
+      await taking(add(values));
+      tell('good', `Added ${values.name}`);
+      form.reset(
+        { name: '', price_cents: '', station_id: values.station_id },
+        { keepFieldsRef: true },
+      );
+      form.setFocus('name');
+    },
+    BESIDE,
+  );
   const archive = useWrite(async () => {
     if (item) await change(item, { archived: true });
     exit.saved();

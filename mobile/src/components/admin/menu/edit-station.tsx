@@ -5,6 +5,7 @@ import { useForm } from 'react-hook-form';
 import { Button } from '@/components/button';
 import { BoundField } from '@/components/field';
 import { Column } from '@/components/frame/screen';
+import { useAdd } from '@/hooks/use-add';
 import { useDay } from '@/hooks/use-day';
 import { useExit } from '@/hooks/use-exit';
 import { enterPresses, useSave } from '@/hooks/use-save';
@@ -17,25 +18,35 @@ import { tell } from '@/stores/toast';
 import { FormButtons, FormScreen, NothingToEdit } from '../parts/form-screen';
 
 const HOME = '/admin/menu';
+const BESIDE = { id_reused: 'name' } as const;
 
 function StationForm({ stations, station }: { stations: Station[]; station?: Station }) {
+  const { update } = device.api.stations;
+  const { add, others } = useAdd(device.api.stations);
   const form = useForm({
-    resolver: zodResolver(stationForm(stations, station)),
+    resolver: zodResolver(stationForm(others(stations), station)),
     defaultValues: { name: station?.name ?? '' },
   });
   const exit = useExit(HOME, form.formState.isDirty);
-  const { add, update } = device.api.stations;
 
-  const save = useSave(form, async (values) => {
-    const restored = station?.archived && { archived: false };
-    await (station ? update(station.id, { ...values, ...restored }) : add(values));
-    exit.saved();
-  });
-  const saveAndStay = useSave(form, async (values) => {
-    await add(values);
-    tell('good', `Added ${values.name}`);
-    form.reset();
-  });
+  const save = useSave(
+    form,
+    async (values) => {
+      const restored = station?.archived && { archived: false };
+      await (station ? update(station.id, { ...values, ...restored }) : add(values));
+      exit.saved();
+    },
+    BESIDE,
+  );
+  const saveAndStay = useSave(
+    form,
+    async (values) => {
+      await add(values);
+      tell('good', `Added ${values.name}`);
+      form.reset();
+    },
+    BESIDE,
+  );
   const archive = useWrite(async () => {
     if (station) await update(station.id, { archived: true });
     exit.saved();

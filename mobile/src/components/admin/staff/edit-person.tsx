@@ -10,6 +10,7 @@ import { Confirm } from '@/components/confirm';
 import { BoundField } from '@/components/field';
 import { Column } from '@/components/frame/screen';
 import { Note } from '@/components/note';
+import { useAdd } from '@/hooks/use-add';
 import { useSignedInStaff } from '@/hooks/use-day';
 import { useExit } from '@/hooks/use-exit';
 import { useStaffList } from '@/hooks/use-read';
@@ -67,7 +68,8 @@ function PersonForm({ person, taking }: { person?: Staff } & Pick<PersonProps, '
   const { isDirty, dirtyFields } = form.formState;
   const exit = useExit(STAFF_HOME, isDirty);
   const isDisabled = person?.active === false;
-  const { add, update } = device.api.staff;
+  const { update } = device.api.staff;
+  const { add } = useAdd(device.api.staff);
 
   const save = useSave(
     form,
@@ -78,7 +80,7 @@ function PersonForm({ person, taking }: { person?: Staff } & Pick<PersonProps, '
       else if (changes) await taking(update(person.id, changes));
       exit.saved();
     },
-    { name_taken: 'name', last_admin: 'role' },
+    { name_taken: 'name', id_reused: 'name', last_admin: 'role' },
   );
 
   return (

@@ -1,0 +1,53 @@
+import { nameKey } from '@kitchen/core';
+import { useRef, useState } from 'react';
+
+import { NoReply, refusalIn, Refused } from '@/api/client';
+import { device } from '@/stores/this-device';
+import { tell } from '@/stores/toast';
+
+interface Calls<Values, Row> {
+  add: (request: Values & { id: string }) => Promise<Row>;
+  update: (id: string, request: NoInfer<Values>) => Promise<Row>;
+}
+
+/** Adds a form's row under one id for every try, so that a second Save makes no second row. */
+export function useAdd<Values extends { name: string }, Row>(calls: Calls<Values, Row>) {
+  const [id, setId] = useState(device.newId);
+  /** The names sent under this id with no reply. Any one of them may have been saved. */
+  const unanswered = useRef<string[]>([]);
+
+  function startAfresh() {
+    unanswered.current = [];
+    setId(device.newId());
+  }
+
+  async function addOrCorrect(values: Values): Promise<Row> {
+    try {
+      return await calls.add({ ...values, id });
+    } catch (error) {
+      const maybeSaved = error instanceof NoReply || refusalIn(error, 'internal');
+      if (maybeSaved) unanswered.current.push(nameKey(values.name));
+      const refusal = refusalIn(error, 'id_reused');
+      if (!refusal) throw error;
+      // The same name with another price or PIN is a correction. Another name may be a second row.
+      if (unanswered.current.every((sent) => sent === nameKey(values.name))) {
+        return calls.update(id, values);
+      }
+      startAfresh();
+      const message = `${refusal.message}. Save again to add this one as well.`;
+      throw new Refused({ ...refusal, message });
+    }
+  }
+
+  return {
+    add: async (values: Values): Promise<Row> => {
+      const row = await addOrCorrect(values);
+      // In place of the toast that said to try again.
+      if (unanswered.current.length > 0) tell('good', `Added ${values.name}`);
+      startAfresh();
+      return row;
+    },
+    /** Leaves out what an unanswered try saved, whose name is no clash with the next try. */
+    others: <Listed extends { id: string }>(rows: Listed[]) => rows.filter((row) => row.id !== id),
+  };
+}
