@@ -87,7 +87,7 @@ test('an order overtaken by Close day says so, and its cart does not reach the n
   await goTo(page, 'Counter');
   await tapItems(page, 'Dal');
   await overtaken('submit-order', 'POST /orders', () => ok(kitchen.admin.post('/day/close')));
-  await sees(page.getByRole('alert'), /day/i);
+  await sees(page.getByRole('alert'), /^No day is open\. An admin can open one\.$/);
   await sees(page, 'Ask an admin to open the day');
   await kitchen.openDay();
   await sees(byId(page, 'cart'), '0 · ₹0');
