@@ -7,6 +7,7 @@ import { Confirm } from '@/components/confirm';
 import { useAmount, useDay } from '@/hooks/use-day';
 import { useWrite } from '@/hooks/use-write';
 import { device } from '@/stores/this-device';
+import { latestToast } from '@/stores/toast';
 
 import { unlessAlreadySo } from './already-so';
 
@@ -48,6 +49,8 @@ export function CloseDay({ day }: { day: Day }) {
       // The id keeps a late tap from closing the next day.
       const call = device.api.day.close({ day_id: day.id });
       await unlessAlreadySo(call, 'day_closed', (snapshot) => snapshot.day === null);
+      // An earlier try's toast would still say to try again.
+      latestToast.setState(null, true);
       // The event may have come long before, and the admin moved on.
       if (!navigation.isFocused()) return;
       router.replace({ pathname: '/admin/reports', params: { day: day.id } });
