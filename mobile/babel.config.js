@@ -2,5 +2,10 @@ const onlyUsedPaper = ['react-native-paper/babel', { mappings: require.resolve('
 
 module.exports = (api) => {
   const web = api.caller((caller) => caller?.platform === 'web');
-  return { presets: ['babel-preset-expo'], plugins: web ? [onlyUsedPaper] : [] };
+  return {
+    presets: ['babel-preset-expo'],
+    plugins: web ? [onlyUsedPaper] : [],
+    // Metro handles import() itself, and Jest can't.
+    env: { test: { plugins: ['@babel/plugin-transform-dynamic-import'] } },
+  };
 };
