@@ -10,7 +10,7 @@ function overflowing(): string[] {
       const { left, right, width, top } = node.getBoundingClientRect();
       const onScreen =
         width > 0 && top < innerHeight && node.checkVisibility({ opacityProperty: true });
-      return onScreen && !node.closest('[data-paper-ripple]') && (right > edge || left < -1);
+      return onScreen && (right > edge || left < -1);
     })
     .map((node) => `${node.tagName}: ${node.textContent?.slice(0, 40)}`);
 }

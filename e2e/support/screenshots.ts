@@ -28,7 +28,6 @@ async function device(size: typeof TABLET, person?: { name: string; pin: string 
 
 async function save(page: Page, name: string) {
   await page.mouse.move(0, 0);
-  await page.locator('[data-paper-ripple]').first().waitFor({ state: 'detached' });
   await page.screenshot({ path: fromRoot(`docs/screenshots/${name}.png`), animations: 'disabled' });
 }
 

@@ -45,6 +45,48 @@
         display: flex;
         flex: 1;
       }
+      .screen {
+        position: absolute;
+        top: 0;
+        width: 100%;
+        height: 100%;
+        display: flex;
+        flex-direction: column;
+        background: #fff;
+        contain: strict;
+      }
+      .covered {
+        content-visibility: hidden;
+      }
+      @supports not (content-visibility: hidden) {
+        .covered {
+          visibility: hidden;
+        }
+      }
+      .list {
+        flex: 1 1 0;
+        overflow: hidden auto;
+        contain: strict;
+      }
+      .grid {
+        display: grid;
+        align-content: start;
+        box-sizing: border-box;
+      }
+      .grid > div {
+        display: flex;
+        flex-direction: column;
+      }
+      [data-touchable] {
+        -webkit-user-select: none;
+        user-select: none;
+      }
+      [data-touchable]:not([aria-disabled]) {
+        cursor: pointer;
+      }
+      [data-touchable]:not([aria-disabled]):active {
+        background-image: linear-gradient(var(--pressed), var(--pressed));
+      }
       /* The toast library turns pointer events back on inside its layer. */
       #toasts * {
         pointer-events: none !important;

@@ -1,26 +1,29 @@
-import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
-import { Button as PaperButton } from 'react-native-paper';
+import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
 import type { IconName } from '@/theme/icon-names';
-import { colors, corners, heights, letterings, space, tones } from '@/theme/tokens';
+import { colors, heights, space, tones } from '@/theme/tokens';
 
 import { Icon } from './icon';
 import { Tappable } from './tappable';
+import { Text } from './text';
 
-const LOOKS = {
-  main: { mode: 'contained', buttonColor: colors.action, textColor: colors.onDark },
-  good: { mode: 'contained', buttonColor: tones.good.ink, textColor: colors.onDark },
-  warning: { mode: 'contained', buttonColor: tones.warning.ink, textColor: colors.onDark },
-  danger: { mode: 'contained', buttonColor: tones.bad.ink, textColor: colors.onDark },
-  outline: { mode: 'outlined', textColor: colors.actionText },
-  selected: { mode: 'outlined', buttonColor: colors.strongFill, textColor: colors.actionText },
-  quiet: { mode: 'text', textColor: colors.actionText },
-} as const;
+const edge = { borderWidth: 1, borderColor: colors.controlEdge };
+const LOOKS = StyleSheet.create({
+  main: { backgroundColor: colors.action },
+  good: { backgroundColor: tones.good.ink },
+  warning: { backgroundColor: tones.warning.ink },
+  danger: { backgroundColor: tones.bad.ink },
+  outline: edge,
+  selected: { ...edge, backgroundColor: colors.strongFill },
+  quiet: {},
+});
+type Look = keyof typeof LOOKS;
+const FILLED: Look[] = ['main', 'good', 'warning', 'danger'];
 
 export interface ButtonProps {
   label: string;
   onPress: () => void;
-  look?: keyof typeof LOOKS;
+  look?: Look;
   /** Filled buttons are main actions, and tall unless told otherwise. */
   tall?: boolean;
   icon?: IconName;
@@ -32,30 +35,32 @@ export interface ButtonProps {
   style?: StyleProp<ViewStyle>;
 }
 
-export function Button({
-  label,
-  look = 'outline',
-  tall,
-  spoken,
-  busy,
-  style,
-  ...rest
-}: ButtonProps) {
-  const isTall = tall ?? LOOKS[look].mode === 'contained';
+export function Button({ label, look = 'outline', icon, spoken, busy, ...rest }: ButtonProps) {
+  const filled = FILLED.includes(look);
+  const { tall = filled, style, ...tappable } = rest;
+  const ink = filled ? colors.onDark : colors.actionText;
+  const color = rest.disabled ? tones.inactive.ink : ink;
+  const off = rest.disabled && look !== 'quiet';
   return (
-    <PaperButton
-      {...LOOKS[look]}
-      {...rest}
-      compact
-      loading={busy}
-      accessibilityLabel={spoken ?? label}
-      maxFontSizeMultiplier={1.3}
-      style={[styles.button, style]}
-      contentStyle={[styles.content, isTall && styles.tall]}
-      labelStyle={[isTall ? letterings.large : letterings.strong, styles.label]}
+    <Tappable
+      {...tappable}
+      aria-label={spoken ?? label}
+      aria-busy={busy}
+      pressColor={filled ? colors.scrim : colors.pressed}
+      style={[styles.button, LOOKS[look], tall && styles.tall, off && styles.off, style]}
     >
-      {label}
-    </PaperButton>
+      {busy && <ActivityIndicator size={18} color={color} aria-label="Working" />}
+      {!busy && icon && <Icon name={icon} size={18} color={color} />}
+      <Text
+        kind={tall ? 'large' : 'strong'}
+        color={color}
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.3}
+        style={styles.label}
+      >
+        {label}
+      </Text>
+    </Tappable>
   );
 }
 
@@ -70,7 +75,7 @@ export function IconButton({ icon, spoken, outlined, ...rest }: IconButtonProps)
   return (
     <Tappable
       aria-label={spoken}
-      style={[styles.square, outlined && styles.outlined, off && styles.off]}
+      style={[styles.square, outlined && LOOKS.outline, off && styles.off]}
       {...rest}
     >
       <Icon name={icon} size={24} color={off ? tones.inactive.ink : colors.actionText} />
@@ -79,11 +84,15 @@ export function IconButton({ icon, spoken, outlined, ...rest }: IconButtonProps)
 }
 
 const styles = StyleSheet.create({
-  button: { borderRadius: corners.control },
-  content: { minHeight: heights.control, paddingHorizontal: space[4] },
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space[8],
+    paddingHorizontal: space[12],
+  },
   tall: { minHeight: heights.mainAction },
-  label: { marginVertical: 0 },
+  label: { flexShrink: 1 },
   square: { alignItems: 'center', justifyContent: 'center' },
-  outlined: { borderWidth: 1, borderColor: colors.controlEdge },
   off: { backgroundColor: tones.inactive.fill, borderColor: tones.inactive.fill },
 });

@@ -1,4 +1,5 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
+import { StyleSheet, Text } from 'react-native';
 
 import type { IconName } from '@/theme/icon-names';
 import { colors } from '@/theme/tokens';
@@ -11,5 +12,12 @@ interface Props {
 
 /** Always beside words or inside a named control, so screen readers skip it. */
 export function Icon({ name, color = colors.actionText, size = 22 }: Props) {
-  return <Ionicons name={name} color={color} size={size} aria-hidden />;
+  // The font is loaded before any screen, which spares Ionicons' own check for each icon.
+  return (
+    <Text aria-hidden allowFontScaling={false} style={[styles.icon, { color, fontSize: size }]}>
+      {String.fromCodePoint(Number(Ionicons.glyphMap[name]))}
+    </Text>
+  );
 }
+
+const styles = StyleSheet.create({ icon: { fontFamily: Ionicons.getFontFamily() } });

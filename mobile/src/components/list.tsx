@@ -1,32 +1,38 @@
-import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { useLayoutEffect, useRef, type Ref } from 'react';
-import { View, type ViewProps } from 'react-native';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useCallback, useImperativeHandle, useRef } from 'react';
+import { RefreshControl, ScrollView } from 'react-native-gesture-handler';
 
+import { space } from '@/theme/tokens';
+
+import type { ListProps } from './list-props';
+
+/** New rows at the top come into view. */
 const STAY_AT_TOP = { disabled: true };
 
-/**
- * On the web a row's size is reported a moment late, to the handler that it had then. FlashList
- * throws if the list has shrunk past that row meanwhile, so only the current handler is told.
- */
-function Cell({ onLayout, ...view }: ViewProps) {
-  const current = useRef(onLayout);
-  useLayoutEffect(() => {
-    current.current = onLayout;
-    return () => void (current.current = undefined);
-  }, [onLayout]);
-  return <View {...view} onLayout={(event) => current.current?.(event)} />;
-}
-
-/** A windowed list. New rows at the top come into view, and a tap works with the keyboard open. */
-export function List<Row>(props: FlashListProps<Row> & { ref?: Ref<FlashListRef<Row>> }) {
+export function List<Row>({ ref, draw, pull, ...props }: ListProps<Row>) {
+  const list = useRef<FlashListRef<Row>>(null);
+  useImperativeHandle(ref, () => ({
+    showTop: () => list.current?.scrollToOffset({ offset: 0, animated: false }),
+    showRow: (index) => void list.current?.scrollToIndex({ index, viewPosition: 0.5 }),
+  }));
+  const renderItem = useCallback(({ item }: { item: Row }) => draw(item), [draw]);
   return (
     <FlashList
+      ref={list}
+      data={props.rows}
+      keyExtractor={props.keyOf}
+      renderItem={renderItem}
+      numColumns={props.columns}
+      ListHeaderComponent={props.above}
+      ListFooterComponent={props.below}
+      ListEmptyComponent={props.whenEmpty}
+      contentContainerStyle={{ paddingHorizontal: props.inset, paddingBottom: space[8] }}
       maintainVisibleContentPosition={STAY_AT_TOP}
       keyboardShouldPersistTaps="handled"
-      CellRendererComponent={Cell}
-      {...props}
+      {...(pull && {
+        renderScrollComponent: ScrollView,
+        refreshControl: <RefreshControl {...pull} />,
+      })}
     />
   );
 }
-
-export const rowId = (row: { id: string }) => row.id;

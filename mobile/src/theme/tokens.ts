@@ -36,7 +36,7 @@ export type Tone = keyof typeof tones;
 
 export const space = { 4: 4, 8: 8, 12: 12, 16: 16, 20: 20, 24: 24, 32: 32 } as const;
 export const corners = { control: 12, card: 22, round: 999 } as const;
-export const heights = { control: 44, mainAction: 56 } as const;
+export const heights = { control: 44, field: 48, mainAction: 56 } as const;
 export const widths = { railFrom: 768, twoPanesFrom: 900, rail: 92, form: 560 } as const;
 export const shadows = { raised: '0 2px 8px rgba(33, 19, 12, 0.14)' } as const;
 export const MOTION_MS = 160;

@@ -1,13 +1,13 @@
 import { counted, type Order, type Station } from '@kitchen/core';
 import { useCallback, useMemo } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
-import { RefreshControl, ScrollView } from 'react-native-gesture-handler';
+import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/shallow';
 
 import { Button } from '@/components/button';
 import { Screen } from '@/components/frame/screen';
-import { List, rowId } from '@/components/list';
+import { List } from '@/components/list';
+import { rowId } from '@/components/list-props';
 import { Note } from '@/components/note';
 import { Placard } from '@/components/placard';
 import { useConnection, useDay } from '@/hooks/use-day';
@@ -40,26 +40,22 @@ function Withdrawals({ stationId }: { stationId: string }) {
 function Cards({ orders, stationId }: { orders: Order[]; stationId: string }) {
   const { gutter, screenWidth, fontScale } = useLayout();
   const updating = useConnection() === 'updating';
-  const renderItem = useCallback(
-    ({ item }: { item: Order }) => <BoardCard order={item} stationId={stationId} />,
+  const draw = useCallback(
+    (order: Order) => <BoardCard order={order} stationId={stationId} />,
     [stationId],
   );
   const edge = gutter - space[4];
-  // A browser has no pull to refresh inside a page. Tapping the connection dot does the same.
-  const pull = Platform.OS !== 'web' && {
-    renderScrollComponent: ScrollView,
-    refreshControl: <RefreshControl refreshing={updating} onRefresh={device.day.refresh} />,
-  };
   return (
     <List
-      {...pull}
+      pull={{ refreshing: updating, onRefresh: device.day.refresh }}
       tabIndex={0}
-      data={orders}
-      keyExtractor={rowId}
-      renderItem={renderItem}
-      numColumns={Math.max(1, Math.floor((screenWidth - 2 * edge) / (NARROWEST_CARD * fontScale)))}
-      contentContainerStyle={{ paddingHorizontal: edge }}
-      ListEmptyComponent={
+      rows={orders}
+      keyOf={rowId}
+      draw={draw}
+      rowHeight={300}
+      columns={Math.max(1, Math.floor((screenWidth - 2 * edge) / (NARROWEST_CARD * fontScale)))}
+      inset={edge}
+      whenEmpty={
         <Placard
           icon="checkmark-done-outline"
           title="All caught up"

@@ -2,8 +2,9 @@ import { sellable } from '@kitchen/core';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { BareField } from '@/components/bare-field';
 import { IconButton } from '@/components/button';
-import { Field, Problem } from '@/components/field';
+import { Problem } from '@/components/field';
 import { Text } from '@/components/text';
 import { useCart } from '@/hooks/use-cart';
 import { useAmount, useDay } from '@/hooks/use-day';
@@ -11,9 +12,7 @@ import { available, labelProblem, lineProblem, type CartLine } from '@/lib/cart'
 import { byId } from '@/lib/lookup';
 import type { CartControls } from '@/stores/cart';
 import { tell } from '@/stores/toast';
-import { colors, heights, letterings, space, tones } from '@/theme/tokens';
-
-const QTY_TEXT = { fontFamily: letterings.large.fontFamily, paddingHorizontal: 0 };
+import { colors, fonts, heights, space, tones } from '@/theme/tokens';
 
 const LineRow = memo(function LineRow({ cart, line }: { cart: CartControls; line: CartLine }) {
   const item = useDay(({ items }) => byId(items, line.day_item_id));
@@ -51,8 +50,7 @@ const LineRow = memo(function LineRow({ cart, line }: { cart: CartControls; line
           disabled={line.qty === 0}
           onPress={() => cart.removeOne(item.id)}
         />
-        <Field
-          bare
+        <BareField
           label={`Quantity of ${item.name}`}
           placeholder=""
           inputMode="numeric"
@@ -60,7 +58,6 @@ const LineRow = memo(function LineRow({ cart, line }: { cart: CartControls; line
           value={line.typed ?? String(line.qty)}
           onChangeText={(typed) => cart.typeQty(item.id, typed)}
           style={styles.qty}
-          contentStyle={QTY_TEXT}
         />
         <IconButton outlined icon="add" spoken={`One more ${item.name}`} onPress={add} />
       </View>
@@ -84,15 +81,18 @@ export function CartLines({ cart }: { cart: CartControls }) {
 
 export function LabelField({ cart }: { cart: CartControls }) {
   const label = useCart(cart, (state) => state.label);
+  const problem = labelProblem(label);
   return (
-    <Field
-      bare
-      label="Name or label (optional)"
-      autoCapitalize="words"
-      value={label}
-      onChangeText={cart.setLabel}
-      problem={labelProblem(label)}
-    />
+    <>
+      <BareField
+        label="Name or label (optional)"
+        autoCapitalize="words"
+        value={label}
+        onChangeText={cart.setLabel}
+        invalid={problem !== undefined}
+      />
+      {problem !== undefined && <Problem>{problem}</Problem>}
+    </>
   );
 }
 
@@ -100,6 +100,12 @@ const styles = StyleSheet.create({
   line: { paddingVertical: space[8], borderBottomWidth: 1, borderColor: colors.hairline },
   controls: { flexDirection: 'row', alignItems: 'center', gap: space[4] },
   words: { flex: 1, marginRight: space[4] },
-  qty: { width: heights.control + space[8], height: heights.control, textAlign: 'center' },
+  qty: {
+    width: heights.control + space[8],
+    height: heights.control,
+    textAlign: 'center',
+    paddingHorizontal: 0,
+    fontFamily: fonts.semibold,
+  },
   empty: { paddingVertical: space[12] },
 });

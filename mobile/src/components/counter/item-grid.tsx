@@ -22,8 +22,8 @@ export const ItemGrid = memo(function ItemGrid({
   const { gutter, rail, fontScale } = useLayout();
   // Each tile follows its own item, so a sale redraws those tiles and not the grid.
   const itemIds = useDay(useShallow(({ items }) => items.map((item) => item.id)));
-  const renderItem = useCallback(
-    ({ item }: { item: string }) => <ItemTile itemId={item} cart={cart} roomy={rail} />,
+  const draw = useCallback(
+    (itemId: string) => <ItemTile itemId={itemId} cart={cart} roomy={rail} />,
     [cart, rail],
   );
 
@@ -39,11 +39,12 @@ export const ItemGrid = memo(function ItemGrid({
   const edge = gutter - space[4];
   return (
     <List
-      data={itemIds}
-      keyExtractor={String}
-      renderItem={renderItem}
-      numColumns={Math.max(2, Math.floor((width - 2 * edge) / (NARROWEST_TILE * fontScale)))}
-      contentContainerStyle={{ paddingHorizontal: edge, paddingBottom: space[8] }}
+      rows={itemIds}
+      keyOf={String}
+      draw={draw}
+      rowHeight={rail ? 128 : 100}
+      columns={Math.max(2, Math.floor((width - 2 * edge) / (NARROWEST_TILE * fontScale)))}
+      inset={edge}
     />
   );
 });

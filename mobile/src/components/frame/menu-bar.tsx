@@ -29,7 +29,7 @@ function Entry({ rail, label, mark, selected, ...rest }: EntryProps) {
   return (
     <Tappable
       aria-label={label}
-      rippleColor={selected ? colors.pressed : colors.scrim}
+      pressColor={selected ? colors.pressed : colors.scrim}
       style={[
         styles.entry,
         rail ? styles.railEntry : styles.dockEntry,

@@ -4,6 +4,8 @@ import { Redirect, Stack } from 'expo-router';
 import { useSignedInStaff } from '@/hooks/use-day';
 import { colors } from '@/theme/tokens';
 
+import { stackLayout } from './stack-layout';
+
 const screenOptions = {
   headerShown: false,
   animation: 'none',
@@ -14,5 +16,5 @@ const screenOptions = {
 export function RoleScreens({ role }: { role: Role }) {
   const staff = useSignedInStaff();
   if (staff && !mayActAs(staff.role, role)) return <Redirect href="/" />;
-  return <Stack screenOptions={screenOptions} />;
+  return <Stack screenOptions={screenOptions} layout={stackLayout} />;
 }

@@ -1,10 +1,10 @@
 import type { Order } from '@kitchen/core';
-import type { FlashListRef } from '@shopify/flash-list';
 import { useCallback, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View, type InputModeOptions } from 'react-native';
 
-import { SearchBox } from '@/components/field';
-import { List, rowId } from '@/components/list';
+import { SearchBox } from '@/components/bare-field';
+import { List } from '@/components/list';
+import { rowId, type ListHandle } from '@/components/list-props';
 import { useLayout } from '@/hooks/use-layout';
 import { space } from '@/theme/tokens';
 
@@ -25,14 +25,12 @@ interface Props {
 /** A search box above the orders that it finds. Enter opens the first. */
 export function OrderFinder({ orders, typed, selectedId, onOpen, ...props }: Props) {
   const { gutter } = useLayout();
-  const list = useRef<FlashListRef<Order>>(null);
+  const list = useRef<ListHandle>(null);
   // The best match is first, however far down the list had been scrolled.
-  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [typed]);
+  useEffect(() => list.current?.showTop(), [typed]);
 
-  const renderItem = useCallback(
-    ({ item }: { item: Order }) => (
-      <OrderRow order={item} selected={item.id === selectedId} onOpen={onOpen} />
-    ),
+  const draw = useCallback(
+    (order: Order) => <OrderRow order={order} selected={order.id === selectedId} onOpen={onOpen} />,
     [selectedId, onOpen],
   );
 
@@ -50,11 +48,12 @@ export function OrderFinder({ orders, typed, selectedId, onOpen, ...props }: Pro
       </View>
       <List
         ref={list}
-        data={orders}
-        keyExtractor={rowId}
-        renderItem={renderItem}
-        ListEmptyComponent={props.whenEmpty}
-        contentContainerStyle={{ paddingHorizontal: gutter - space[8] }}
+        rows={orders}
+        keyOf={rowId}
+        draw={draw}
+        rowHeight={74}
+        whenEmpty={props.whenEmpty}
+        inset={gutter - space[8]}
       />
     </>
   );

@@ -1,7 +1,6 @@
 import { UNDO_WINDOW_MS, undoMsLeft } from '@kitchen/core';
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { useStationName } from '@/components/order/part-lines';
 import { Tappable } from '@/components/tappable';
@@ -28,7 +27,7 @@ const Undo = memo(function Undo({ handOver }: { handOver: HandOver }) {
       {...undo}
       testID={`undo-${number}-${station}`}
       aria-busy={busy}
-      rippleColor={colors.onDarkEdge}
+      pressColor={colors.onDarkEdge}
       style={[styles.undo, undo.disabled && styles.off]}
     >
       <View style={styles.count}>

@@ -4,10 +4,9 @@ import { useController, type Control } from 'react-hook-form';
 import { StyleSheet, type TextInput } from 'react-native';
 import type * as z from 'zod';
 
-import { Field } from '@/components/field';
+import { BareField } from '@/components/bare-field';
 import { useAmount } from '@/hooks/use-day';
 import type { OpenDayForm } from '@/lib/admin-forms';
-import { tones } from '@/theme/tokens';
 
 import { Row } from '../parts/rows';
 
@@ -25,7 +24,6 @@ export function CountRow({ control, item, wanted, onFocus, onNext }: Props) {
   const input = useRef<TextInput>(null);
   const { field, fieldState } = useController({ control, name: item.id });
   const problem = fieldState.error?.message;
-  const edge = problem && tones.bad.ink;
   useEffect(() => {
     if (wanted) input.current?.focus();
   }, [wanted]);
@@ -36,17 +34,14 @@ export function CountRow({ control, item, wanted, onFocus, onNext }: Props) {
       detail={item.price_cents ? amount(item.price_cents) : 'Free'}
       problem={problem}
     >
-      <Field
-        bare
+      <BareField
         ref={input}
         label={`Starting count of ${item.name}`}
         placeholder="0"
         value={field.value ?? ''}
         onChangeText={field.onChange}
         onFocus={onFocus}
-        aria-invalid={problem !== undefined}
-        outlineColor={edge}
-        activeOutlineColor={edge}
+        invalid={problem !== undefined}
         inputMode="numeric"
         returnKeyType="next"
         blurOnSubmit={false}

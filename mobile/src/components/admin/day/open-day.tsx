@@ -1,11 +1,11 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { counted, type MenuItem } from '@kitchen/core';
-import type { FlashListRef } from '@shopify/flash-list';
 import { useRef, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/button';
+import type { ListHandle } from '@/components/list-props';
 import { Note } from '@/components/note';
 import { useDay } from '@/hooks/use-day';
 import { useExit } from '@/hooks/use-exit';
@@ -28,7 +28,7 @@ function Counts({ items }: { items: MenuItem[] }) {
   const { gutter } = useLayout();
   const stations = useDay((snapshot) => snapshot.stations);
   const isOpen = useDay(({ day }) => day !== null);
-  const list = useRef<FlashListRef<Entry>>(null);
+  const list = useRef<ListHandle>(null);
   const [wanted, setWanted] = useState<string>();
   const form = useForm({
     resolver: zodResolver(OpenDayForm),
@@ -53,9 +53,9 @@ function Counts({ items }: { items: MenuItem[] }) {
   }
 
   // The row may be far off screen, where a windowed list has not drawn it.
-  async function showFirstProblem(problems: object) {
+  function showFirstProblem(problems: object) {
     const index = entries.findIndex(({ id }) => id in problems);
-    await list.current?.scrollToIndex({ index, viewPosition: 0.5 });
+    list.current?.showRow(index);
     setWanted(entries[index]?.id);
   }
 
@@ -79,7 +79,7 @@ function Counts({ items }: { items: MenuItem[] }) {
       exit={exit}
     >
       <View style={styles.form}>
-        <GroupedList ref={list} data={entries} />
+        <GroupedList ref={list} rows={entries} />
         <View style={[styles.footer, { paddingHorizontal: gutter }]}>
           {isOpen && !isSubmitting ? (
             <>

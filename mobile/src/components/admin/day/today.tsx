@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/button';
-import { SearchBox } from '@/components/field';
+import { SearchBox } from '@/components/bare-field';
 import { Note } from '@/components/note';
 import { Text } from '@/components/text';
 import { useAmount, useDay } from '@/hooks/use-day';
@@ -64,8 +64,8 @@ export function Today({ day }: { day: Day }) {
   return (
     <SectionScreen title="Day" summary={<Takings />} actions={<CloseDay day={day} />}>
       <GroupedList
-        data={entries}
-        ListHeaderComponent={
+        rows={entries}
+        above={
           <View style={styles.above}>
             <EarlierDateNote day={day} />
             <ReachNote />
@@ -74,7 +74,7 @@ export function Today({ day }: { day: Day }) {
             )}
           </View>
         }
-        ListEmptyComponent={
+        whenEmpty={
           <Text color={colors.secondary} style={styles.above}>
             {sought ? 'No item has that name.' : 'Nothing is on sale. Add an item in Menu.'}
           </Text>

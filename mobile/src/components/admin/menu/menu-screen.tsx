@@ -70,7 +70,7 @@ export function MenuScreen() {
       <Loaded read={menu} what="the menu">
         {(items) => (
           <GroupedList
-            data={[
+            rows={[
               ...byStation(stations, inUse(items), drawItem),
               ...group(
                 'Archived',
@@ -78,7 +78,7 @@ export function MenuScreen() {
                 drawItem,
               ),
             ]}
-            ListHeaderComponent={
+            above={
               twoPanes ? null : (
                 <>
                   <KitchenRow />
@@ -90,7 +90,7 @@ export function MenuScreen() {
                 </>
               )
             }
-            ListEmptyComponent={
+            whenEmpty={
               <Text color={colors.secondary} style={styles.empty}>
                 {hasStation
                   ? 'The menu is empty. Tap Add item for each dish that you serve.'

@@ -41,8 +41,8 @@ export function StationList({ above }: { above?: ReactElement }) {
   const archived = stations.filter((station) => station.archived);
   return (
     <GroupedList
-      ListHeaderComponent={above}
-      data={[
+      above={above}
+      rows={[
         ...group(null, working, (station) => (
           <Row title={station.name} testID={`station-row-${station.name}`}>
             <Move station={station} among={working} step={-1} />
@@ -59,7 +59,7 @@ export function StationList({ above }: { above?: ReactElement }) {
           <LinkRow title={station.name} to={editing(station)} />
         )),
       ]}
-      ListFooterComponent={
+      below={
         <Button
           icon="add"
           label="Add a station"

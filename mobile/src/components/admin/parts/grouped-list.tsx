@@ -1,9 +1,9 @@
 import type { Station } from '@kitchen/core';
-import { Fragment, type ComponentProps, type ReactElement } from 'react';
+import { Fragment, type ReactElement } from 'react';
 
-import { List, rowId } from '@/components/list';
+import { List } from '@/components/list';
+import { rowId, type ListProps } from '@/components/list-props';
 import { useLayout } from '@/hooks/use-layout';
-import { space } from '@/theme/tokens';
 
 import { Heading } from './rows';
 
@@ -42,18 +42,11 @@ export function byStation<Item extends { id: string; station_id: string }>(
 }
 
 // The key stops a recycled row from taking over another's busy button or half-typed count.
-const drawEntry = ({ item }: { item: Entry }) => <Fragment key={item.id}>{item.draw()}</Fragment>;
-const kindOf = (entry: Entry) => entry.kind;
+const drawEntry = (entry: Entry) => <Fragment key={entry.id}>{entry.draw()}</Fragment>;
 
-export function GroupedList(props: Omit<ComponentProps<typeof List<Entry>>, 'renderItem'>) {
+type Props = Omit<ListProps<Entry>, 'draw' | 'keyOf' | 'inset' | 'rowHeight'>;
+
+export function GroupedList(props: Props) {
   const { gutter } = useLayout();
-  return (
-    <List
-      renderItem={drawEntry}
-      keyExtractor={rowId}
-      getItemType={kindOf}
-      contentContainerStyle={{ paddingHorizontal: gutter, paddingBottom: space[16] }}
-      {...props}
-    />
-  );
+  return <List draw={drawEntry} keyOf={rowId} inset={gutter} rowHeight={64} {...props} />;
 }

@@ -70,7 +70,7 @@ export function DaysScreen() {
       <Loaded read={useDays()} what="the days">
         {(days) => (
           <GroupedList
-            data={group(null, days, (day) => (
+            rows={group(null, days, (day) => (
               <LinkRow
                 title={dateInWords(day.business_date)}
                 detail={hoursInWords(day, timeZone)}

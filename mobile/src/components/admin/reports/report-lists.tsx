@@ -18,8 +18,8 @@ export function ReportLists({ report, above }: { report: Report; above?: ReactEl
   return (
     <GroupedList
       tabIndex={0}
-      ListHeaderComponent={above}
-      data={[
+      above={above}
+      rows={[
         ...group('Sell-through', report.items, (item) => (
           <Row testID={`sold-${item.name}`} title={item.name} detail={stockInWords(item)}>
             <View style={styles.figures}>

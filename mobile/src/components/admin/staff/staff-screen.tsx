@@ -64,11 +64,11 @@ export function StaffScreen() {
       <Loaded read={staff} what="the staff">
         {() => (
           <GroupedList
-            data={[
+            rows={[
               ...group('Active', active, drawPerson),
               ...group('Disabled', disabled, drawPerson),
             ]}
-            ListHeaderComponent={
+            above={
               twoPanes ? null : (
                 <LinkRow
                   title="Show the app's QR code"
