@@ -48,7 +48,7 @@ test('a part that changed before its hand-over takes one extra tap', async () =>
   await overtaken('hand-over-Tandoor', '/collect', () => ok(kitchen.edit(order, { Roti: 6 })));
   await sees(page, 'This part changed on another device');
   await sees(page, '6 × Roti');
-  await button(page, 'I have checked it: Tandoor').click();
+  await button(page, 'I checked Tandoor').click();
   await button(page, 'Hand over Tandoor').click();
   await byId(page, 'undo-1-Tandoor').waitFor();
 });

@@ -32,6 +32,8 @@
         -webkit-text-size-adjust: 100%;
       }
       * {
+        /* Each weight of Kanit is a file of its own, and bold enough already. */
+        font-synthesis: none !important;
         /* Two quick taps on a dish are two plates, not a zoom. */
         touch-action: manipulation;
         /* A windowed list moves its rows about, and the browser would scroll to follow them. */

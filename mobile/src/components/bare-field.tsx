@@ -56,7 +56,7 @@ const styles = StyleSheet.create({
     height: heights.field,
     paddingHorizontal: space[16],
     paddingVertical: 0,
-    fontFamily: fonts.regular,
+    ...fonts.regular,
     fontSize: letterings.body.fontSize,
     color: colors.heading,
     backgroundColor: colors.softFill,

@@ -2,8 +2,8 @@ import type { ReactElement, Ref } from 'react';
 
 export interface ListHandle {
   showTop: () => void;
-  /** Brings a row to the middle, drawn or not. */
-  showRow: (index: number) => void;
+  /** Scrolls to a row, drawn or not. */
+  showRow: (index: number, align: 'start' | 'center') => void;
 }
 
 /** A windowed list: only the rows in view are drawn. */

@@ -13,7 +13,8 @@ export function List<Row>({ ref, draw, pull, ...props }: ListProps<Row>) {
   const list = useRef<FlashListRef<Row>>(null);
   useImperativeHandle(ref, () => ({
     showTop: () => list.current?.scrollToOffset({ offset: 0, animated: false }),
-    showRow: (index) => void list.current?.scrollToIndex({ index, viewPosition: 0.5 }),
+    showRow: (index, align) =>
+      void list.current?.scrollToIndex({ index, viewPosition: align === 'center' ? 0.5 : 0 }),
   }));
   const renderItem = useCallback(({ item }: { item: Row }) => draw(item), [draw]);
   return (

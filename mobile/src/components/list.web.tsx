@@ -2,6 +2,7 @@ import { useVirtualizer } from '@tanstack/react-virtual';
 import { useCallback, useImperativeHandle, useRef, useState } from 'react';
 import { View } from 'react-native';
 
+import { useAfterFirstFrame } from '@/hooks/use-after-first-frame';
 import { space } from '@/theme/tokens';
 
 import type { ListProps } from './list-props';
@@ -13,18 +14,19 @@ import type { ListProps } from './list-props';
 export function List<Row>({ ref, rows, keyOf, draw, columns = 1, ...props }: ListProps<Row>) {
   const scroller = useRef<HTMLDivElement>(null);
   const [heightAbove, setHeightAbove] = useState(0);
+  const mayDraw = useAfterFirstFrame();
   // eslint-disable-next-line react-hooks/incompatible-library -- nothing here is memoised on it
   const lines = useVirtualizer({
     count: Math.ceil(rows.length / columns),
     getItemKey: useCallback((at: number) => keyOf(rows[at * columns]!), [keyOf, rows, columns]),
-    getScrollElement: () => scroller.current,
+    getScrollElement: () => (mayDraw ? scroller.current : null),
     estimateSize: () => props.rowHeight,
     scrollMargin: heightAbove,
     overscan: 2,
   });
   useImperativeHandle(ref, () => ({
-    showTop: () => lines.scrollToOffset(0),
-    showRow: (index) => lines.scrollToIndex(Math.floor(index / columns), { align: 'center' }),
+    showTop: () => void (lines.scrollOffset && lines.scrollToOffset(0)),
+    showRow: (index, align) => lines.scrollToIndex(Math.floor(index / columns), { align }),
   }));
 
   const inView = lines.getVirtualItems();

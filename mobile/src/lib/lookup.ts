@@ -1,4 +1,4 @@
-import type { Order, Snapshot } from '@kitchen/core';
+import { isOpen, type Order, type Snapshot } from '@kitchen/core';
 
 const indexes = new WeakMap<object, Map<string, unknown>>();
 
@@ -10,6 +10,15 @@ export function byId<Row extends { id: string }>(
   const index = indexes.get(rows) ?? new Map(rows.map((row) => [row.id, row]));
   indexes.set(rows, index);
   return index.get(id) as Row | undefined;
+}
+
+const stillOpen = new WeakMap<object, Order[]>();
+
+/** Oldest first. The day is searched once for each change, however many screens ask. */
+export function openOrders({ orders }: Snapshot): Order[] {
+  const open = stillOpen.get(orders) ?? orders.filter(isOpen);
+  stillOpen.set(orders, open);
+  return open;
 }
 
 /** Orders change too often to index, and the one that is wanted is nearly always recent. */

@@ -17,7 +17,8 @@ export function undoableHandOvers(
   // ISO times sort as text, which spares parsing every time of a long day.
   const since = new Date(now - UNDO_WINDOW_MS).toISOString();
   const handOvers: HandOver[] = [];
-  for (const { id, number, parts } of orders) {
+  for (const { id, number, parts, completed_at } of orders) {
+    if (completed_at !== null && completed_at < since) continue;
     for (const { station_id, collected_at, collected_by } of parts) {
       if (collected_by !== staffId || collected_at === null || collected_at < since) continue;
       const key = `${id} ${station_id} ${collected_at}`;

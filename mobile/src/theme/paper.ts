@@ -6,7 +6,7 @@ export const paperTheme: MD3Theme = {
   ...MD3LightTheme,
   // Each weight is its own font file, so asking for a weight as well would embolden it twice.
   fonts: configureFonts({
-    config: { fontFamily: fonts.regular, fontWeight: '400', letterSpacing: 0 },
+    config: { ...fonts.regular, fontWeight: '400', letterSpacing: 0 },
   }),
   colors: {
     ...MD3LightTheme.colors,

@@ -41,18 +41,24 @@ export const widths = { railFrom: 768, twoPanesFrom: 900, rail: 92, form: 560 } 
 export const shadows = { raised: '0 2px 8px rgba(33, 19, 12, 0.14)' } as const;
 export const MOTION_MS = 160;
 
-// Phones fall back to the system's font for other scripts by themselves. A browser must be told.
-const family = (name: string) => (Platform.OS === 'web' ? `${name}, system-ui, sans-serif` : name);
+const OTHER_SCRIPTS = '"Noto Sans Gurmukhi", "Noto Sans Devanagari", system-ui, sans-serif';
+
+// Phones fall back to the system's font for other scripts by themselves. A browser must be told
+// which, and how bold.
+function font(name: string, fontWeight: TextStyle['fontWeight']) {
+  if (Platform.OS !== 'web') return { fontFamily: name };
+  return { fontFamily: `${name}, ${OTHER_SCRIPTS}`, fontWeight };
+}
 
 export const fonts = {
-  regular: family('Kanit_400Regular'),
-  semibold: family('Kanit_600SemiBold'),
-  bold: family('Kanit_700Bold'),
+  regular: font('Kanit_400Regular', '400'),
+  semibold: font('Kanit_600SemiBold', '600'),
+  bold: font('Kanit_700Bold', '700'),
 };
 
 /** Lines are tall, as Gurmukhi and Devanagari need. Digits alone can sit closer. */
-function lettering(fontFamily: string, fontSize: number, leading = 1.5) {
-  return { fontFamily, fontSize, lineHeight: Math.round(fontSize * leading) } satisfies TextStyle;
+function lettering(face: ReturnType<typeof font>, fontSize: number, leading = 1.5) {
+  return { ...face, fontSize, lineHeight: Math.round(fontSize * leading) } satisfies TextStyle;
 }
 
 export const letterings = {

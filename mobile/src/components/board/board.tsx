@@ -15,6 +15,7 @@ import { useKeepAwake } from '@/hooks/use-keep-awake';
 import { useLayout } from '@/hooks/use-layout';
 import { useWithdrawals } from '@/hooks/use-withdrawals';
 import { boardOrders, isToServe } from '@/lib/board';
+import { openOrders } from '@/lib/lookup';
 import { device } from '@/stores/this-device';
 import { space } from '@/theme/tokens';
 
@@ -70,26 +71,22 @@ export function Board({ station }: { station: Station }) {
   useKeepAwake();
   const { rail, gutter } = useLayout();
   const hideServed = useStore(device.board, (choices) => choices.hideServed);
-  const open = useDay(useShallow(({ orders }) => boardOrders(orders, station.id)));
+  const open = useDay(useShallow((snapshot) => boardOrders(openOrders(snapshot), station.id)));
   const shown = useMemo(
     () => (hideServed ? open.filter((order) => isToServe(order, station.id)) : open),
     [open, hideServed, station.id],
   );
 
+  const changeStation = () => device.board.setState({ stationId: null });
   const buttons = (
-    <View style={styles.buttons}>
+    <>
       <Button
         look={hideServed ? 'selected' : 'outline'}
         label={hideServed ? 'Show served' : 'Hide served'}
         onPress={() => device.board.setState({ hideServed: !hideServed })}
-        style={!rail && styles.half}
       />
-      <Button
-        label="Change station"
-        onPress={() => device.board.setState({ stationId: null })}
-        style={!rail && styles.half}
-      />
-    </View>
+      {rail && <Button label="Change station" onPress={changeStation} />}
+    </>
   );
   const rest = hideServed ? ` · ${open.length - shown.length} served hidden` : ', oldest first';
 
@@ -97,10 +94,10 @@ export function Board({ station }: { station: Station }) {
     <Screen
       title={station.name}
       summary={counted(open.length, 'open order') + rest}
-      actions={rail && buttons}
+      back={rail ? undefined : changeStation}
+      actions={buttons}
     >
       <View style={[styles.above, { paddingHorizontal: gutter }]}>
-        {!rail && buttons}
         <ToServe orders={open} stationId={station.id} />
         <Withdrawals stationId={station.id} />
       </View>
@@ -111,8 +108,6 @@ export function Board({ station }: { station: Station }) {
 
 const styles = StyleSheet.create({
   above: { gap: space[8], paddingBottom: space[12] },
-  buttons: { flexDirection: 'row', gap: space[8] },
-  half: { flex: 1 },
   notices: { flexDirection: 'row', flexWrap: 'wrap', gap: space[4] },
   notice: { flexShrink: 1, borderWidth: 1 },
 });

@@ -11,6 +11,7 @@ import { Tappable } from '@/components/tappable';
 import { Text } from '@/components/text';
 import { useDay } from '@/hooks/use-day';
 import { isToServe } from '@/lib/board';
+import { openOrders } from '@/lib/lookup';
 import { device } from '@/stores/this-device';
 import { colors, space } from '@/theme/tokens';
 
@@ -18,7 +19,7 @@ import { Board } from './board';
 
 function StationChoice({ station }: { station: Station }) {
   const waiting = useDay(
-    ({ orders }) => orders.filter((order) => isToServe(order, station.id)).length,
+    (snapshot) => openOrders(snapshot).filter((order) => isToServe(order, station.id)).length,
   );
   return (
     <Tappable

@@ -11,8 +11,9 @@ import { useAmount, useDay } from '@/hooks/use-day';
 import { available, labelProblem, lineProblem, type CartLine } from '@/lib/cart';
 import { byId } from '@/lib/lookup';
 import type { CartControls } from '@/stores/cart';
-import { tell } from '@/stores/toast';
 import { colors, fonts, heights, space, tones } from '@/theme/tokens';
+
+import { addOrSayWhy } from './add-or-say-why';
 
 const LineRow = memo(function LineRow({ cart, line }: { cart: CartControls; line: CartLine }) {
   const item = useDay(({ items }) => byId(items, line.day_item_id));
@@ -22,10 +23,6 @@ const LineRow = memo(function LineRow({ cart, line }: { cart: CartControls; line
 
   const problem = lineProblem(line);
   const short = line.qty > available(item, held);
-  const add = () => {
-    const whyNot = cart.addOne(item);
-    if (whyNot) tell('warning', whyNot);
-  };
 
   return (
     <View style={styles.line}>
@@ -59,7 +56,12 @@ const LineRow = memo(function LineRow({ cart, line }: { cart: CartControls; line
           onChangeText={(typed) => cart.typeQty(item.id, typed)}
           style={styles.qty}
         />
-        <IconButton outlined icon="add" spoken={`One more ${item.name}`} onPress={add} />
+        <IconButton
+          outlined
+          icon="add"
+          spoken={`One more ${item.name}`}
+          onPress={() => addOrSayWhy(cart, item)}
+        />
       </View>
       {/* An empty field is on its way to a new number, and Submit says so if it stays empty. */}
       {problem !== undefined && line.typed !== '' && <Problem>{problem}</Problem>}
@@ -105,7 +107,7 @@ const styles = StyleSheet.create({
     height: heights.control,
     textAlign: 'center',
     paddingHorizontal: 0,
-    fontFamily: fonts.semibold,
+    ...fonts.semibold,
   },
   empty: { paddingVertical: space[12] },
 });

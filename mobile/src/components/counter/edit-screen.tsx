@@ -1,10 +1,10 @@
 import { refusalToChange, type Order } from '@kitchen/core';
-import { Redirect, router } from 'expo-router';
-import { useState } from 'react';
+import { Redirect } from 'expo-router';
 import { useStore } from 'zustand';
 
 import { Confirm } from '@/components/confirm';
-import { currentSnapshot } from '@/hooks/use-day';
+import { currentSnapshot, useDay } from '@/hooks/use-day';
+import { useExit } from '@/hooks/use-exit';
 import { contentsOf, sameContents, settlementWords } from '@/lib/cart';
 import { orderById } from '@/lib/lookup';
 import { device } from '@/stores/this-device';
@@ -15,7 +15,7 @@ import { CartView } from './cart-view';
 
 const { edit } = device;
 
-async function save(opened: Order) {
+async function save(opened: Order, leave: () => void) {
   try {
     const saved = await edit.save(opened);
     const settlement = settlementWords(
@@ -25,43 +25,42 @@ async function save(opened: Order) {
     );
     if (settlement) tell('warning', `#${saved.number} saved. ${settlement}`);
     else tell('good', `#${saved.number} saved`);
-    router.back();
+    leave();
   } catch (error) {
     const current = orderById(currentSnapshot(), opened.id);
-    if (current && refusalToChange(current)) router.back();
+    if (current && refusalToChange(current)) leave();
     throw error;
   }
 }
 
-export function EditScreen() {
-  const opened = useStore(edit.store, (state) => state.opened);
-  const [asking, setAsking] = useState(false);
-  if (!opened || opened.day_id !== currentSnapshot().day?.id)
-    return <Redirect href="/counter/orders" />;
-
-  const leave = () => {
-    if (sameContents(contentsOf(edit.store.getState()), opened)) router.back();
-    else setAsking(true);
-  };
+function Editor({ opened }: { opened: Order }) {
+  const changed = useStore(edit.store, (cart) => !sameContents(contentsOf(cart), opened));
+  const exit = useExit('/counter/orders', changed);
   return (
     <>
       <CartView
         title={`Edit #${opened.number}`}
         summary="Nothing changes until you save"
-        back={leave}
+        back={exit.back}
         cart={edit}
         note={opened.payment === 'paid' && <Settlement cart={edit} order={opened} />}
-        sending={{ label: 'Save', testID: 'submit-order', send: () => save(opened) }}
+        sending={{ label: 'Save', testID: 'submit-order', send: () => save(opened, exit.saved) }}
       />
-      {asking && (
+      {exit.discard && (
         <Confirm
           title="Leave without saving?"
           detail={`#${opened.number} will stay as it was.`}
-          yes={{ label: 'Discard changes', onPress: () => router.back() }}
+          yes={{ label: 'Discard changes', onPress: exit.discard }}
           no="Keep editing"
-          onDismiss={() => setAsking(false)}
+          onDismiss={exit.stay}
         />
       )}
     </>
   );
+}
+
+export function EditScreen() {
+  const opened = useStore(edit.store, (state) => state.opened);
+  const isToday = useDay(({ day }) => day?.id === opened?.day_id);
+  return opened && isToday ? <Editor opened={opened} /> : <Redirect href="/counter/orders" />;
 }

@@ -9,8 +9,9 @@ import { useAmount, useDay } from '@/hooks/use-day';
 import { available, qtyOf } from '@/lib/cart';
 import { byId } from '@/lib/lookup';
 import type { CartControls } from '@/stores/cart';
-import { tell } from '@/stores/toast';
 import { colors, corners, space, tones } from '@/theme/tokens';
+
+import { addOrSayWhy } from './add-or-say-why';
 
 const LOW_STOCK = 10;
 
@@ -30,17 +31,13 @@ export const ItemTile = memo(function ItemTile({ itemId, cart, roomy }: Props) {
   const off = available(item, held) === 0;
   const price = item.price_cents === 0 ? 'Free' : amount(item.price_cents);
   const left = item.sold_out ? 'Sold out' : `${item.left} left`;
-  const add = () => {
-    const whyNot = cart.addOne(item);
-    if (whyNot) tell('warning', whyNot);
-  };
 
   return (
     <Tappable
       testID={`item-${item.name}`}
       aria-label={`${item.name}, ${price}, ${left}${inCart > 0 ? `, ${inCart} in this order` : ''}`}
       disabled={off}
-      onPress={add}
+      onPress={() => addOrSayWhy(cart, item)}
       style={[styles.tile, roomy && styles.roomy, off && styles.off]}
     >
       <Text

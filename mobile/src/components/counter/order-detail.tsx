@@ -15,7 +15,7 @@ import { useWrite } from '@/hooks/use-write';
 import { settlementWords } from '@/lib/cart';
 import { device } from '@/stores/this-device';
 import { tell } from '@/stores/toast';
-import { space } from '@/theme/tokens';
+import { heights, space } from '@/theme/tokens';
 
 import { openEditor } from './open-editor';
 import { showQr } from './placed-screen';
@@ -46,20 +46,19 @@ function PaymentButton({ order }: { order: Order }) {
     <View style={styles.pair}>
       <Button
         look="good"
-        icon={paid ? 'checkmark' : undefined}
+        tall={false}
         label="Mark paid"
         {...toggle}
         busy={toggle.busy && !paid}
         disabled={toggle.disabled || paid}
-        style={styles.half}
+        style={styles.paid}
       />
       <Button
-        tall
         label="Mark to be paid"
         {...toggle}
         busy={toggle.busy && paid}
         disabled={toggle.disabled || !paid}
-        style={styles.half}
+        style={styles.owed}
       />
     </View>
   );
@@ -125,4 +124,6 @@ const styles = StyleSheet.create({
   actions: { gap: space[8], paddingVertical: space[8] },
   pair: { flexDirection: 'row', gap: space[8] },
   half: { flex: 1 },
+  paid: { flex: 2, minHeight: heights.mainAction },
+  owed: { flex: 3 },
 });

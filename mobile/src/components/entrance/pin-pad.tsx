@@ -105,5 +105,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     backgroundColor: colors.softFill,
   },
-  enter: { flex: 1 },
+  enter: { flex: 1, paddingHorizontal: 0 },
 });

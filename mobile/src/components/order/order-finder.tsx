@@ -1,8 +1,10 @@
 import type { Order } from '@kitchen/core';
-import { useCallback, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { useCallback, useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View, type InputModeOptions } from 'react-native';
 
 import { SearchBox } from '@/components/bare-field';
+import { Screen, type ScreenProps } from '@/components/frame/screen';
+import { half, TwoPanes } from '@/components/frame/two-panes';
 import { List } from '@/components/list';
 import { rowId, type ListHandle } from '@/components/list-props';
 import { useLayout } from '@/hooks/use-layout';
@@ -11,51 +13,60 @@ import { space } from '@/theme/tokens';
 import { OrderRow } from './order-row';
 
 interface Props {
+  screen: Omit<ScreenProps, 'children'>;
   searchLabel: string;
   inputMode: InputModeOptions;
   typed: string;
   onType: (typed: string) => void;
   filter?: ReactNode;
   orders: readonly Order[];
-  selectedId: string | null;
-  onOpen: (order: Order) => void;
   whenEmpty: ReactElement;
+  /** On a tablet: what is beside the list, before and after an order is picked. */
+  beside: (orderId: string | null) => ReactNode;
+  /** On a phone: goes to the order's own screen. */
+  goTo: (orderId: string) => void;
 }
 
 /** A search box above the orders that it finds. Enter opens the first. */
-export function OrderFinder({ orders, typed, selectedId, onOpen, ...props }: Props) {
-  const { gutter } = useLayout();
+export function OrderFinder({ orders, typed, goTo, ...props }: Props) {
+  const { gutter, twoPanes } = useLayout();
+  const [pickedId, setPickedId] = useState<string | null>(null);
+  const open = twoPanes ? setPickedId : goTo;
   const list = useRef<ListHandle>(null);
   // The best match is first, however far down the list had been scrolled.
   useEffect(() => list.current?.showTop(), [typed]);
 
   const draw = useCallback(
-    (order: Order) => <OrderRow order={order} selected={order.id === selectedId} onOpen={onOpen} />,
-    [selectedId, onOpen],
+    (order: Order) => (
+      <OrderRow order={order} selected={twoPanes && order.id === pickedId} onOpen={open} />
+    ),
+    [twoPanes, pickedId, open],
   );
 
   return (
-    <>
-      <View style={[styles.search, { paddingHorizontal: gutter }]}>
-        <SearchBox
-          label={props.searchLabel}
-          inputMode={props.inputMode}
-          value={typed}
-          onChangeText={props.onType}
-          onSubmitEditing={() => typed !== '' && orders[0] && onOpen(orders[0])}
+    <TwoPanes beside={props.beside(pickedId)} besideWidth={half}>
+      <Screen {...props.screen}>
+        <View style={[styles.search, { paddingHorizontal: gutter }]}>
+          <SearchBox
+            label={props.searchLabel}
+            inputMode={props.inputMode}
+            value={typed}
+            onChangeText={props.onType}
+            onSubmitEditing={() => typed !== '' && orders[0] && open(orders[0].id)}
+          />
+          {props.filter}
+        </View>
+        <List
+          ref={list}
+          rows={orders}
+          keyOf={rowId}
+          draw={draw}
+          rowHeight={74}
+          inset={gutter - space[8]}
+          whenEmpty={props.whenEmpty}
         />
-        {props.filter}
-      </View>
-      <List
-        ref={list}
-        rows={orders}
-        keyOf={rowId}
-        draw={draw}
-        rowHeight={74}
-        whenEmpty={props.whenEmpty}
-        inset={gutter - space[8]}
-      />
-    </>
+      </Screen>
+    </TwoPanes>
   );
 }
 

@@ -12,7 +12,7 @@ import { colors, space } from '@/theme/tokens';
 interface Props {
   order: Order;
   selected: boolean;
-  onOpen: (order: Order) => void;
+  onOpen: (orderId: string) => void;
 }
 
 export const OrderRow = memo(function OrderRow({ order, selected, onOpen }: Props) {
@@ -21,7 +21,7 @@ export const OrderRow = memo(function OrderRow({ order, selected, onOpen }: Prop
     <Tappable
       testID={`order-${order.number}`}
       aria-current={selected}
-      onPress={() => onOpen(order)}
+      onPress={() => onOpen(order.id)}
       style={[styles.row, selected && styles.selected]}
     >
       <View style={styles.line}>

@@ -5,13 +5,14 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/button';
 import { Line, StationHeading, useStationName } from '@/components/order/part-lines';
 import { Pill } from '@/components/pill';
-import { Note } from '@/components/note';
+import { Text } from '@/components/text';
 import { useDay } from '@/hooks/use-day';
+import { useLayout } from '@/hooks/use-layout';
 import { useWrite } from '@/hooks/use-write';
 import { partAt } from '@/lib/board';
 import { clockTime } from '@/lib/clock-time';
 import { device } from '@/stores/this-device';
-import { colors, corners, heights, letterings, space } from '@/theme/tokens';
+import { colors, corners, heights, space, tones, type Tone } from '@/theme/tokens';
 
 interface Props {
   order: Order;
@@ -20,9 +21,20 @@ interface Props {
   openedAt: number;
 }
 
+function Stamp({ tone, children }: { tone: Tone; children: string }) {
+  return (
+    <View role="alert" accessible style={[styles.stamp, { backgroundColor: tones[tone].fill }]}>
+      <Text kind="strong" color={tones[tone].ink} centered maxFontSizeMultiplier={1.1}>
+        {children}
+      </Text>
+    </View>
+  );
+}
+
 /** One station's part. Whatever becomes of it, something of the button's size stays in its place. */
 export function PartCard({ order, stationId, openedAt }: Props) {
   const name = useStationName(stationId);
+  const { rail } = useLayout();
   const timeZone = useDay(({ kitchen }) => kitchen.time_zone);
   const [seenVersion, setSeenVersion] = useState(openedAt);
   const handOver = useWrite(() => device.orders.handOver(order.id, stationId, seenVersion));
@@ -34,31 +46,16 @@ export function PartCard({ order, stationId, openedAt }: Props) {
     part !== undefined && !collectedAt && !cancelled && part.lines_version > seenVersion;
 
   function action() {
-    if (cancelled)
-      return (
-        <Note tone="bad" style={styles.instead}>
-          Cancelled
-        </Note>
-      );
-    if (!part)
-      return (
-        <Note tone="inactive" style={styles.instead}>
-          No longer in this order
-        </Note>
-      );
+    if (cancelled) return <Stamp tone="bad">Cancelled</Stamp>;
+    if (!part) return <Stamp tone="inactive">No longer in this order</Stamp>;
     if (collectedAt)
-      return (
-        <Note
-          tone="good"
-          style={styles.instead}
-        >{`Collected ${clockTime(collectedAt, timeZone)}`}</Note>
-      );
+      return <Stamp tone="good">{`Collected ${clockTime(collectedAt, timeZone)}`}</Stamp>;
     if (changed) {
       return (
         <Button
           look="warning"
-          label="I have checked it"
-          spoken={`I have checked it: ${name}`}
+          label="I checked"
+          spoken={`I checked ${name}`}
           testID={`hand-over-${name}`}
           onPress={() => setSeenVersion(order.version)}
         />
@@ -77,11 +74,11 @@ export function PartCard({ order, stationId, openedAt }: Props) {
 
   return (
     <View style={styles.card}>
-      <View style={styles.heading}>
-        <StationHeading stationId={stationId} />
-        {changed && <Pill tone="notice">Changed</Pill>}
-      </View>
-      <View style={styles.lines}>
+      <View style={styles.words}>
+        <View style={styles.heading}>
+          <StationHeading stationId={stationId} />
+          {changed && <Pill tone="notice">Changed</Pill>}
+        </View>
         {linesAt(order, stationId).map((line) => (
           <Line
             key={line.day_item_id}
@@ -91,25 +88,37 @@ export function PartCard({ order, stationId, openedAt }: Props) {
           />
         ))}
       </View>
-      {action()}
+      <View style={rail ? styles.roomyAction : styles.action}>{action()}</View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   card: {
-    padding: space[12],
-    paddingTop: space[8],
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    gap: space[8],
+    padding: space[8],
+    paddingLeft: space[12],
     borderRadius: corners.control,
     borderWidth: 1,
     borderColor: colors.cardEdge,
   },
+  words: { flex: 1 },
   heading: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'space-between',
+    columnGap: space[8],
     minHeight: space[24],
   },
-  lines: { minHeight: letterings.large.lineHeight, marginBottom: space[8] },
-  instead: { minHeight: heights.mainAction, justifyContent: 'center' },
+  action: { width: 136 },
+  roomyAction: { width: 200 },
+  stamp: {
+    minHeight: heights.mainAction,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: space[8],
+    borderRadius: corners.control,
+  },
 });

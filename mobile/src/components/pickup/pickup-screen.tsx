@@ -1,13 +1,11 @@
-import { counted, isOpen, searchOrders, typedOrderNumber, type Order } from '@kitchen/core';
+import { counted, isOpen, searchOrders, typedOrderNumber } from '@kitchen/core';
 import { router } from 'expo-router';
-import { useCallback, useMemo, useState } from 'react';
+import { startTransition, useCallback, useMemo, useState } from 'react';
 
-import { Screen } from '@/components/frame/screen';
-import { half, TwoPanes } from '@/components/frame/two-panes';
 import { OrderFinder } from '@/components/order/order-finder';
 import { Placard } from '@/components/placard';
 import { useDay } from '@/hooks/use-day';
-import { useLayout } from '@/hooks/use-layout';
+import { openOrders } from '@/lib/lookup';
 
 import { HandOverDetail } from './hand-over-detail';
 
@@ -33,58 +31,48 @@ function NoneFound({ typed }: { typed: string }) {
 }
 
 function OpenCount() {
-  const open = useDay(({ orders }) => orders.filter(isOpen).length);
+  const open = useDay((snapshot) => openOrders(snapshot).length);
   return `${counted(open, 'open order')}, oldest first`;
 }
 
+function beside(orderId: string | null) {
+  if (orderId) return <HandOverDetail orderId={orderId} />;
+  const detail = "Ask for the customer's number, then hand over each part.";
+  return <Placard icon="bag-check-outline" title="Pick an order" detail={detail} />;
+}
+
+const SCREEN = { title: 'Pickup', summary: <OpenCount /> };
+
 export function PickupScreen() {
-  const { twoPanes } = useLayout();
-  const orders = useDay((snapshot) => snapshot.orders);
   const [typed, setTyped] = useState('');
-  const [selectedId, setSelectedId] = useState<string | null>(null);
-
-  const found = useMemo(() => {
-    // A finished or cancelled order is listed when asked for by number, and says what it is.
-    const number = typedOrderNumber(typed);
-    return searchOrders(
-      orders.filter((order) => isOpen(order) || order.number === number),
-      typed,
-    );
-  }, [orders, typed]);
-
-  const open = useCallback(
-    ({ id }: Order) => {
-      if (twoPanes) return setSelectedId(id);
-      router.navigate(`/pickup/${id}`);
-      // The next customer has another number.
-      setTyped('');
-    },
-    [twoPanes],
+  const number = typedOrderNumber(typed);
+  const open = useDay(openOrders);
+  // A finished or cancelled order is listed when asked for by number, and says what it is.
+  const ended = useDay(({ orders }) =>
+    number === null ? undefined : orders.find((order) => order.number === number && !isOpen(order)),
+  );
+  const found = useMemo(
+    () => searchOrders(ended ? [ended, ...open] : open, typed),
+    [ended, open, typed],
   );
 
-  const detail = selectedId ? (
-    <HandOverDetail orderId={selectedId} />
-  ) : (
-    <Placard
-      icon="bag-check-outline"
-      title="Pick an order"
-      detail="Ask for the customer's number, then hand over each part."
-    />
-  );
+  const goTo = useCallback((orderId: string) => {
+    router.navigate(`/pickup/${orderId}`);
+    // The next customer has another number. This list is covered by then, so it can wait.
+    startTransition(() => setTyped(''));
+  }, []);
+
   return (
-    <TwoPanes beside={detail} besideWidth={half}>
-      <Screen title="Pickup" summary={<OpenCount />}>
-        <OrderFinder
-          searchLabel="Order number"
-          inputMode="numeric"
-          typed={typed}
-          onType={setTyped}
-          orders={found}
-          selectedId={twoPanes ? selectedId : null}
-          onOpen={open}
-          whenEmpty={<NoneFound typed={typed} />}
-        />
-      </Screen>
-    </TwoPanes>
+    <OrderFinder
+      screen={SCREEN}
+      searchLabel="Order number"
+      inputMode="numeric"
+      typed={typed}
+      onType={setTyped}
+      orders={found}
+      whenEmpty={<NoneFound typed={typed} />}
+      beside={beside}
+      goTo={goTo}
+    />
   );
 }

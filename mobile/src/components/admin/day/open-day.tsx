@@ -55,7 +55,7 @@ function Counts({ items }: { items: MenuItem[] }) {
   // The row may be far off screen, where a windowed list has not drawn it.
   function showFirstProblem(problems: object) {
     const index = entries.findIndex(({ id }) => id in problems);
-    list.current?.showRow(index);
+    list.current?.showRow(index, 'center');
     setWanted(entries[index]?.id);
   }
 

@@ -13,7 +13,7 @@ const WIDEST_SLOT = 64;
 const ROOM_FOR_COUNT = 18;
 const ROOM_FOR_TIME = 64;
 
-const lettering = { fontSize: letterings.caption.fontSize, fontFamily: fonts.regular };
+const lettering = { fontSize: letterings.caption.fontSize, fontFamily: fonts.regular.fontFamily };
 
 interface Props {
   slots: Slot[];
