@@ -22,7 +22,7 @@ import { findOrder, lastOrderNumber } from '../repositories/order-reads';
 import { insertOrder, replaceLinesAndParts, saveOrder } from '../repositories/order-writes';
 import type { Context } from './context';
 import { movesBetween, moveStock } from './stock-moves';
-import { requireOpenDay, todaysItems, todaysOrder, type ItemLookup } from './today';
+import { requireOfDay, requireOpenDay, todaysItems, todaysOrder, type ItemLookup } from './today';
 import type { Change } from './write-path';
 
 const itemIds = (lines: AskedLine[]) => [...new Set(lines.map((line) => line.day_item_id))];
@@ -108,11 +108,12 @@ export function updateOrder(
 ): Promise<Order> {
   return write.as(caller, async (change) => {
     const { db } = change;
-    // A closed day's item is refused as such even when the order is unknown.
-    if (lines) await todaysItems(db, (await requireOpenDay(db)).id, itemIds(lines));
-    const before = await todaysOrder(db, id);
-    const touched = lines ? itemIds([...lines, ...before.lines]) : [];
-    const itemOf = await todaysItems(db, before.day_id, touched);
+    const day = await requireOpenDay(db);
+    const stored = await findOrder(db, id);
+    const touched = lines ? itemIds([...lines, ...(stored?.order.lines ?? [])]) : [];
+    // First, so that a closed day's item is refused as such even when the order is unknown.
+    const itemOf = await todaysItems(db, day.id, touched);
+    const before = requireOfDay(stored?.order, day);
     const order = { ...before, ...details, ...(lines && contents(lines, itemOf, before)) };
 
     // Payment alone can be set in any status.

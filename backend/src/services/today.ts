@@ -34,10 +34,13 @@ export async function todaysItem(db: Db, id: string): Promise<DayItem> {
   return (await todaysItems(db, day.id, [id]))(id);
 }
 
+export function requireOfDay(order: Order | undefined, day: Day): Order {
+  if (!order) throw notFound('Order');
+  if (order.day_id !== day.id) throw dayClosed();
+  return order;
+}
+
 export async function todaysOrder(db: Db, id: string): Promise<Order> {
   const day = await requireOpenDay(db);
-  const stored = await findOrder(db, id);
-  if (!stored) throw notFound('Order');
-  if (stored.order.day_id !== day.id) throw dayClosed();
-  return stored.order;
+  return requireOfDay((await findOrder(db, id))?.order, day);
 }
