@@ -157,8 +157,7 @@ test('a quantity or label that cannot be used is explained, kept, and never sent
   const kitchen = await openKitchen({ Roti: 100 });
   const page = await staffDevice(kitchen.url, kitchen.counter, TABLET);
   await tapItems(page, 'Roti');
-  await quantity(page, 'Roti').clear();
-  await page.keyboard.type('60');
+  await quantity(page, 'Roti').fill('60');
   await byId(page, 'submit-order').click();
   await sees(page, 'Check the quantities. At most 50');
   expect(await quantity(page, 'Roti').inputValue()).toBe('60');

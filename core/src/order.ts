@@ -81,6 +81,6 @@ export function totalsOf(orders: readonly Charged[]): Totals {
   return orders.reduce((totals, order) => withOrderCounted(totals, order, 1), NO_TOTALS);
 }
 
-export function owedCents(order: Charged): number {
-  return totalsOf([order]).owed_cents;
+export function owedCents({ status, payment, total_cents }: Charged): number {
+  return status !== 'cancelled' && payment === 'to_be_paid' ? total_cents : 0;
 }

@@ -2,7 +2,6 @@ import { useVirtualizer } from '@tanstack/react-virtual';
 import { useCallback, useImperativeHandle, useRef, useState } from 'react';
 import { View } from 'react-native';
 
-import { useAfterFirstFrame } from '@/hooks/use-after-first-frame';
 import { space } from '@/theme/tokens';
 
 import type { ListProps } from './list-props';
@@ -14,12 +13,11 @@ import type { ListProps } from './list-props';
 export function List<Row>({ ref, rows, keyOf, draw, columns = 1, ...props }: ListProps<Row>) {
   const scroller = useRef<HTMLDivElement>(null);
   const [heightAbove, setHeightAbove] = useState(0);
-  const mayDraw = useAfterFirstFrame();
   // eslint-disable-next-line react-hooks/incompatible-library -- nothing here is memoised on it
   const lines = useVirtualizer({
     count: Math.ceil(rows.length / columns),
     getItemKey: useCallback((at: number) => keyOf(rows[at * columns]!), [keyOf, rows, columns]),
-    getScrollElement: () => (mayDraw ? scroller.current : null),
+    getScrollElement: () => scroller.current,
     estimateSize: () => props.rowHeight,
     scrollMargin: heightAbove,
     overscan: 2,

@@ -1,11 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 
-import { useAfterFirstFrame } from '@/hooks/use-after-first-frame';
 import { openLink } from '@/lib/open-link';
 import { tellFailure } from '@/stores/toast';
 import { colors, space } from '@/theme/tokens';
 
+import { AfterFirstFrame } from './after-first-frame';
 import { Tappable } from './tappable';
 import { Text } from './text';
 
@@ -19,15 +19,12 @@ interface Props {
 
 /** A link to scan, with the same link in words for when the camera won't do. */
 export function LinkQr({ link, size, spoken, caption, testID }: Props) {
-  const mayDraw = useAfterFirstFrame();
   return (
     <View style={styles.block}>
       <View role="img" accessible aria-label={spoken} testID={testID} style={styles.margin}>
-        <View style={{ width: size, height: size }}>
-          {mayDraw && (
-            <QRCode value={link} size={size} color={colors.qr} backgroundColor={colors.page} />
-          )}
-        </View>
+        <AfterFirstFrame style={{ width: size, height: size }}>
+          <QRCode value={link} size={size} color={colors.qr} backgroundColor={colors.page} />
+        </AfterFirstFrame>
       </View>
       <Text>{caption}</Text>
       <Tappable

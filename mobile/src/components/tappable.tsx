@@ -1,11 +1,11 @@
 import { StyleSheet } from 'react-native';
 
-import { colors, corners, heights } from '@/theme/tokens';
+import { colors, corners, heights, type Color } from '@/theme/tokens';
 
 import { Touchable, type TouchableProps } from './touchable';
 
 export interface TappableProps extends Omit<TouchableProps, 'pressColor'> {
-  pressColor?: string;
+  pressColor?: Color;
 }
 
 /** Anything that can be tapped: thumb-sized, and it shows the press. */

@@ -1,10 +1,11 @@
 import { Text as PlainText, StyleSheet, type TextProps } from 'react-native';
 
-import { colors, letterings, type Lettering } from '@/theme/tokens';
+import { perColor } from '@/theme/per-color';
+import { colors, letterings, type Color, type Lettering } from '@/theme/tokens';
 
 interface Props extends TextProps {
   kind?: Lettering;
-  color?: string;
+  color?: Color;
   centered?: boolean;
   struck?: boolean;
 }
@@ -19,13 +20,21 @@ export function Text({
 }: Props) {
   return (
     <PlainText
-      style={[kinds[kind], { color }, centered && styles.centered, struck && styles.struck, style]}
+      style={[
+        kinds[kind],
+        inks[color],
+        centered && styles.centered,
+        struck && styles.struck,
+        style,
+      ]}
       {...rest}
     />
   );
 }
 
 const kinds = StyleSheet.create(letterings);
+
+const inks = perColor((color) => ({ color }));
 
 const styles = StyleSheet.create({
   centered: { textAlign: 'center', maxWidth: '100%' },

@@ -1,10 +1,12 @@
 import type { ViewProps } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 
+import type { Color } from '@/theme/tokens';
+
 export interface TouchableProps extends Omit<ViewProps, 'hitSlop'> {
   onPress: () => void;
   disabled?: boolean;
-  pressColor: string;
+  pressColor: Color;
 }
 
 export function Touchable({ children, pressColor, ...rest }: TouchableProps) {

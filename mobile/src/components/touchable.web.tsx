@@ -1,9 +1,12 @@
 import type { KeyboardEvent } from 'react';
 import { View, type ViewStyle } from 'react-native';
 
+import { perColor } from '@/theme/per-color';
+
 import type { TouchableProps } from './touchable';
 
 const MARK = { touchable: '' };
+const PRESSES = perColor((color) => ({ '--pressed': color }) as ViewStyle);
 
 /**
  * The browser's own button, with its press drawn by `index.html`. Paper's ripple is made in script
@@ -26,7 +29,7 @@ export function Touchable({ onPress, disabled, pressColor, style, ...rest }: Tou
       {...inBrowser}
       aria-disabled={disabled}
       tabIndex={disabled ? -1 : 0}
-      style={[style, { '--pressed': pressColor } as ViewStyle]}
+      style={[style, PRESSES[pressColor]]}
     />
   );
 }

@@ -34,6 +34,11 @@ export const tones = {
 } as const;
 export type Tone = keyof typeof tones;
 
+type Leaves<Group> = Group extends string
+  ? Group
+  : { [Key in keyof Group]: Leaves<Group[Key]> }[keyof Group];
+export type Color = Leaves<typeof colors | typeof tones>;
+
 export const space = { 4: 4, 8: 8, 12: 12, 16: 16, 20: 20, 24: 24, 32: 32 } as const;
 export const corners = { control: 12, card: 22, round: 999 } as const;
 export const heights = { control: 44, field: 48, mainAction: 56 } as const;

@@ -2,6 +2,7 @@ import { useEffect, useMemo, useState, type ReactNode } from 'react';
 import { Animated, BackHandler, Platform, Pressable, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
+import { AfterFirstFrame } from '@/components/after-first-frame';
 import { useMotionMs } from '@/hooks/use-motion-ms';
 import { colors, corners, space } from '@/theme/tokens';
 
@@ -16,8 +17,7 @@ interface Props {
   onClose: () => void;
 }
 
-/** Rises over the grid on a phone, and leaves the total and Submit in reach below it. */
-export function CartSheet({ top, children, onClose }: Props) {
+function Sheet({ top, children, onClose }: Props) {
   const duration = useMotionMs();
   const [drop] = useState(() => new Animated.Value(RISE));
   const settle = useMemo(
@@ -25,12 +25,6 @@ export function CartSheet({ top, children, onClose }: Props) {
     [drop, duration],
   );
   useEffect(settle, [settle]);
-
-  useEffect(() => {
-    if (Platform.OS !== 'android') return;
-    const back = BackHandler.addEventListener('hardwareBackPress', () => (onClose(), true));
-    return () => back.remove();
-  }, [onClose]);
 
   const drag = useMemo(
     () =>
@@ -43,6 +37,28 @@ export function CartSheet({ top, children, onClose }: Props) {
   );
 
   return (
+    <Animated.View style={[styles.sheet, { transform: [{ translateY: drop }] }]}>
+      <GestureDetector gesture={drag}>
+        <View testID="cart-handle" collapsable={false}>
+          <View style={styles.handle} />
+          {top}
+        </View>
+      </GestureDetector>
+      {children}
+    </Animated.View>
+  );
+}
+
+/** Rises over the grid on a phone, and leaves the total and Submit in reach below it. */
+export function CartSheet(props: Props) {
+  const { onClose } = props;
+  useEffect(() => {
+    if (Platform.OS !== 'android') return;
+    const back = BackHandler.addEventListener('hardwareBackPress', () => (onClose(), true));
+    return () => back.remove();
+  }, [onClose]);
+
+  return (
     <View style={styles.over}>
       <Pressable
         role="button"
@@ -50,15 +66,9 @@ export function CartSheet({ top, children, onClose }: Props) {
         onPress={onClose}
         style={styles.scrim}
       />
-      <Animated.View style={[styles.sheet, { transform: [{ translateY: drop }] }]}>
-        <GestureDetector gesture={drag}>
-          <View testID="cart-handle" collapsable={false}>
-            <View style={styles.handle} />
-            {top}
-          </View>
-        </GestureDetector>
-        {children}
-      </Animated.View>
+      <AfterFirstFrame style={styles.room}>
+        <Sheet {...props} />
+      </AfterFirstFrame>
     </View>
   );
 }
@@ -66,8 +76,9 @@ export function CartSheet({ top, children, onClose }: Props) {
 const styles = StyleSheet.create({
   over: { ...StyleSheet.absoluteFill, justifyContent: 'flex-end', overflow: 'hidden' },
   scrim: { ...StyleSheet.absoluteFill, backgroundColor: colors.scrim },
+  room: { maxHeight: '100%' },
   sheet: {
-    maxHeight: '100%',
+    flexShrink: 1,
     borderTopLeftRadius: corners.card,
     borderTopRightRadius: corners.card,
     backgroundColor: colors.page,

@@ -1,6 +1,7 @@
 import { useCallback, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { AfterFirstFrame } from '@/components/after-first-frame';
 import { Screen, type ScreenProps } from '@/components/frame/screen';
 import { TwoPanes } from '@/components/frame/two-panes';
 import { Text } from '@/components/text';
@@ -106,7 +107,9 @@ export function CartView({ cart, sending, cartAction, note, ...screen }: Props) 
   return (
     <TwoPanes beside={<CartPanel {...cartProps} />} besideWidth={cartWidth}>
       <Screen {...screen}>
-        {twoPanes ? grid : <GridAboveBar {...cartProps}>{grid}</GridAboveBar>}
+        <AfterFirstFrame>
+          {twoPanes ? grid : <GridAboveBar {...cartProps}>{grid}</GridAboveBar>}
+        </AfterFirstFrame>
       </Screen>
     </TwoPanes>
   );

@@ -1,5 +1,5 @@
 import { router, useIsFocused } from 'expo-router';
-import { useEffect } from 'react';
+import { memo, useEffect } from 'react';
 import { useStore } from 'zustand';
 
 import { Button } from '@/components/button';
@@ -55,7 +55,7 @@ function WhenAnOrderTurnsUp() {
   return focused && overtakenId ? <EarlierAttempt orderId={overtakenId} /> : null;
 }
 
-export function CounterScreen() {
+export const CounterScreen = memo(function CounterScreen() {
   const { rail } = useLayout();
   return (
     <>
@@ -79,4 +79,4 @@ export function CounterScreen() {
       <WhenAnOrderTurnsUp />
     </>
   );
-}
+});

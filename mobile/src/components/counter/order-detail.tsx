@@ -1,6 +1,6 @@
 import { refusalToChange, type Order } from '@kitchen/core';
 import type { Href } from 'expo-router';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/button';
@@ -96,7 +96,13 @@ function Actions({ order }: { order: Order }) {
   );
 }
 
-export function OrderDetail({ orderId, back }: { orderId: string; back?: Href }) {
+export const OrderDetail = memo(function OrderDetail({
+  orderId,
+  back,
+}: {
+  orderId: string;
+  back?: Href;
+}) {
   const { gutter } = useLayout();
   return (
     <OneOrder orderId={orderId} back={back}>
@@ -117,7 +123,7 @@ export function OrderDetail({ orderId, back }: { orderId: string; back?: Href })
       )}
     </OneOrder>
   );
-}
+});
 
 const styles = StyleSheet.create({
   status: { flexDirection: 'row' },

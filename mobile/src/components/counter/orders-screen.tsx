@@ -1,6 +1,6 @@
 import { owedCents, searchOrders } from '@kitchen/core';
 import { router } from 'expo-router';
-import { useMemo, useState } from 'react';
+import { memo, useMemo, useState } from 'react';
 
 import { Choice } from '@/components/choice';
 import { OrderFinder } from '@/components/order/order-finder';
@@ -43,7 +43,7 @@ function beside(orderId: string | null) {
 const goTo = (orderId: string) => router.navigate(`/counter/orders/${orderId}`);
 const SCREEN = { title: 'Orders', summary: <DayTotals />, back: '/counter' } as const;
 
-export function OrdersScreen() {
+export const OrdersScreen = memo(function OrdersScreen() {
   const orders = useDay((snapshot) => snapshot.orders);
   const [typed, setTyped] = useState('');
   const [filter, setFilter] = useState<keyof typeof FILTERS>('all');
@@ -69,4 +69,4 @@ export function OrdersScreen() {
       goTo={goTo}
     />
   );
-}
+});

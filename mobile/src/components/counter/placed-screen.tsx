@@ -1,5 +1,6 @@
 import { trackingLink } from '@kitchen/core';
 import { Redirect, router } from 'expo-router';
+import { memo } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/button';
@@ -17,7 +18,7 @@ export function showQr(orderId: string) {
 }
 
 /** Turned towards the customer. New order is at the top, out of reach of a second tap on Submit. */
-export function PlacedScreen({ orderId }: { orderId: string }) {
+export const PlacedScreen = memo(function PlacedScreen({ orderId }: { orderId: string }) {
   const { gutter, twoPanes, height } = useLayout();
   const order = useDay((snapshot) => orderById(snapshot, orderId));
   const lines = useDay((snapshot) => linesInWords(snapshot, order?.lines ?? []));
@@ -80,7 +81,7 @@ export function PlacedScreen({ orderId }: { orderId: string }) {
       </ScrollView>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { AfterFirstFrame } from '@/components/after-first-frame';
 import { useLayout } from '@/hooks/use-layout';
 import { colors } from '@/theme/tokens';
 
@@ -17,7 +18,9 @@ export function TwoPanes({ children, beside, besideWidth }: Props) {
     <View style={styles.panes}>
       <View style={styles.first}>{children}</View>
       {twoPanes && (
-        <View style={[styles.second, { width: besideWidth(screenWidth) }]}>{beside}</View>
+        <AfterFirstFrame style={[styles.second, { width: besideWidth(screenWidth) }]}>
+          {beside}
+        </AfterFirstFrame>
       )}
     </View>
   );

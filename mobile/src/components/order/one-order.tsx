@@ -2,6 +2,7 @@ import type { Order } from '@kitchen/core';
 import type { Href } from 'expo-router';
 import type { ReactNode } from 'react';
 
+import { AfterFirstFrame } from '@/components/after-first-frame';
 import { Screen } from '@/components/frame/screen';
 import { PaymentPill } from '@/components/pill';
 import { Placard } from '@/components/placard';
@@ -41,7 +42,7 @@ export function OneOrder({ orderId, back, children }: Props) {
       summary={order.label ? `${order.label} · ${placed}` : placed}
       actions={<PaymentPill order={order} kind="strong" />}
     >
-      {children(order)}
+      <AfterFirstFrame>{children(order)}</AfterFirstFrame>
     </Screen>
   );
 }

@@ -1,7 +1,16 @@
 import type { Order } from '@kitchen/core';
-import { useCallback, useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import {
+  useCallback,
+  useDeferredValue,
+  useEffect,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { StyleSheet, View, type InputModeOptions } from 'react-native';
 
+import { AfterFirstFrame } from '@/components/after-first-frame';
 import { SearchBox } from '@/components/bare-field';
 import { Screen, type ScreenProps } from '@/components/frame/screen';
 import { half, TwoPanes } from '@/components/frame/two-panes';
@@ -32,6 +41,8 @@ export function OrderFinder({ orders, typed, goTo, ...props }: Props) {
   const { gutter, twoPanes } = useLayout();
   const [pickedId, setPickedId] = useState<string | null>(null);
   const open = twoPanes ? setPickedId : goTo;
+  // What was typed or tapped shows first, and the rows follow.
+  const rows = useDeferredValue(orders);
   const list = useRef<ListHandle>(null);
   // The best match is first, however far down the list had been scrolled.
   useEffect(() => list.current?.showTop(), [typed]);
@@ -56,15 +67,17 @@ export function OrderFinder({ orders, typed, goTo, ...props }: Props) {
           />
           {props.filter}
         </View>
-        <List
-          ref={list}
-          rows={orders}
-          keyOf={rowId}
-          draw={draw}
-          rowHeight={74}
-          inset={gutter - space[8]}
-          whenEmpty={props.whenEmpty}
-        />
+        <AfterFirstFrame>
+          <List
+            ref={list}
+            rows={rows}
+            keyOf={rowId}
+            draw={draw}
+            rowHeight={74}
+            inset={gutter - space[8]}
+            whenEmpty={props.whenEmpty}
+          />
+        </AfterFirstFrame>
       </Screen>
     </TwoPanes>
   );

@@ -1,6 +1,6 @@
 import { counted, isOpen, searchOrders, typedOrderNumber } from '@kitchen/core';
 import { router } from 'expo-router';
-import { startTransition, useCallback, useMemo, useState } from 'react';
+import { memo, startTransition, useCallback, useMemo, useState } from 'react';
 
 import { OrderFinder } from '@/components/order/order-finder';
 import { Placard } from '@/components/placard';
@@ -43,7 +43,7 @@ function beside(orderId: string | null) {
 
 const SCREEN = { title: 'Pickup', summary: <OpenCount /> };
 
-export function PickupScreen() {
+export const PickupScreen = memo(function PickupScreen() {
   const [typed, setTyped] = useState('');
   const number = typedOrderNumber(typed);
   const open = useDay(openOrders);
@@ -75,4 +75,4 @@ export function PickupScreen() {
       goTo={goTo}
     />
   );
-}
+});
