@@ -36,6 +36,8 @@ const server: Part = {
       platform: 'node',
       format: 'esm',
       target: 'node20',
+      // The source stays in memory. Names are kept, for the sake of stack traces.
+      minifyWhitespace: true,
       // The package depends only on what cannot be bundled: the native modules.
       external: [...Object.keys(dependencies), 'pg-native'],
       banner: { js: SERVER_PREAMBLE },

@@ -17,6 +17,8 @@ const PRAGMAS = [
   'synchronous = FULL',
   // On macOS a plain fsync stops at the drive's cache.
   'fullfsync = ON',
+  // In pages. Orders rewrite the same few, so a longer log has less to copy back for each.
+  'wal_autocheckpoint = 4000',
   'foreign_keys = ON',
   // Savepoints keep their undo pages here.
   'temp_store = MEMORY',

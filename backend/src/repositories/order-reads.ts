@@ -1,4 +1,5 @@
 import type { Order } from '@kitchen/core';
+import { sql } from 'kysely';
 
 import { isoTime } from '../clock';
 import { prepared } from '../db/prepared';
@@ -72,6 +73,22 @@ export async function listOrders(db: Db, range: Range): Promise<Order[]> {
     });
   }
   return [...orders.values()];
+}
+
+/** The day's orders in runs of `size`. Any change to a run raises the sum of its versions. */
+export async function listOrderPages(db: Db, dayId: string, size: number) {
+  const pages = await db
+    .selectFrom('orders')
+    .select(({ fn }) => [
+      fn.min('number').as('first'),
+      fn.max('number').as('last'),
+      fn.sum<number>('version').as('versions'),
+    ])
+    .where('day_id', '=', dayId)
+    .groupBy(sql`(number - 1) / ${sql.lit(size)}`)
+    .orderBy('first')
+    .execute();
+  return pages.map((page) => ({ dayId, ...page }));
 }
 
 const selectById = prepared((db, id: string) =>

@@ -1,3 +1,5 @@
+import { sql } from 'kysely';
+
 import { prepared } from '../db/prepared';
 import type { Db, Tables } from '../db/tables';
 
@@ -8,7 +10,8 @@ const selectLiveSession = prepared((db, tokenHash: string) =>
     .select(['sessions.id', 'staff_id', 'role'])
     .where('token_hash', '=', tokenHash)
     .where('revoked', '=', 0)
-    .where('active', '=', 1),
+    // As a parameter this could match a partial index, so SQLite would plan anew for every call.
+    .where('active', '=', sql.lit(1)),
 );
 
 export async function findLiveSession(db: Db, tokenHash: string) {

@@ -2,7 +2,8 @@ import { brotliDecompressSync, gunzipSync } from 'node:zlib';
 
 import { expect, test } from 'vitest';
 
-import { apiClient, ok, reconcile } from '../testing';
+import { ORDERS_A_PAGE } from '../services/snapshot';
+import { apiClient, ok, reconcile, subscribe } from '../testing';
 import { DURABLE, openKitchen, times } from '../testing/for-vitest';
 
 test('a long snapshot is the same in every encoding, and is compressed only if asked', async () => {
@@ -21,6 +22,40 @@ test('a long snapshot is the same in every encoding, and is compressed only if a
   expect(gzip.bytes.length).toBeLessThan(JSON.stringify(plain).length / 5);
   expect(JSON.parse(String(brotliDecompressSync((await asking('br')).bytes)))).toEqual(plain);
   expect((await asking('gzip;q=0, identity')).body).toEqual(plain);
+});
+
+test('a page of orders that is kept for the next snapshot is never out of date', async () => {
+  const { admin, place, edit, cancel, collect, undo, openDay, snapshot } = await openKitchen({
+    Dal: 1_000,
+  });
+  const board = await subscribe(admin);
+  async function expectCurrent() {
+    const { orders, totals, seq } = await snapshot();
+    await board.reach(seq);
+    expect({ orders, totals }).toEqual({
+      orders: board.view().orders,
+      totals: board.view().totals,
+    });
+    return orders;
+  }
+  await times(ORDERS_A_PAGE, () => place({ Dal: 1 }));
+  const [first, second] = await expectCurrent();
+  const onNextPage = await place({ Dal: 1 });
+  await expectCurrent();
+  await ok(edit(first, { Roti: 2 }));
+  await expectCurrent();
+  await ok(undo(await ok(collect(second, 'Curry')), 'Curry'));
+  await ok(cancel(onNextPage));
+  await expectCurrent();
+
+  // Two days whose only pages have the same numbers and versions.
+  for (const label of ['Lunch', 'Dinner']) {
+    await ok(admin.post('/day/close'));
+    await openDay();
+    await place({ Dal: 1 }, { label });
+    expect(await expectCurrent()).toMatchObject([{ label }]);
+  }
+  board.close();
 });
 
 test('callers who share a snapshot each get their own time and address', async () => {

@@ -7,29 +7,41 @@ import type { FastifyReply } from 'fastify';
 
 import { isoTime } from '../clock';
 import { call, UNLISTED, type Api, type PublicUrl } from '../http/api';
-import { shareJson, type SharedJson } from '../http/shared-json';
+import { compressPiece, gzipWithEnding, joinPieces, type Piece } from '../http/gzip-pieces';
 import type { Live } from '../realtime/live';
 import type { Context } from '../services/context';
-import { currentSeq, readDayState } from '../services/snapshot';
+import { currentSeq, dayReader } from '../services/snapshot';
 import { coalesced } from '../turns';
 
-export function snapshotRoutes(app: Api, context: Context, live: Live, publicUrl: PublicUrl): void {
-  // When the Wi-Fi comes back every device asks at once, and they share one read of the day.
-  let held: SharedJson<{ seq: number }> | undefined;
-  const current = coalesced(async () => {
-    if (held?.fields.seq !== (await currentSeq(context))) {
-      held = await shareJson('orders', (onOrders) => readDayState(context, onOrders));
+/** An object's fields or a list's entries, without the brackets round them. */
+const inside = (value: object) => JSON.stringify(value).slice(1, -1);
+
+/** When the Wi-Fi comes back every device asks at once, and they share one compressed read. */
+function sharedStart(context: Context): () => Promise<Piece> {
+  const readDay = dayReader(context, (orders) =>
+    compressPiece((orders[0]?.number === 1 ? '' : ',') + inside(orders)),
+  );
+  let held: { seq: number; start: Piece } | undefined;
+  return coalesced(async () => {
+    if (held?.seq !== (await currentSeq(context))) {
+      const { orderPages, ...fields } = await readDay();
+      const opening = await compressPiece(`{${inside(fields)},"orders":[`);
+      held = { seq: fields.seq, start: joinPieces([opening, ...orderPages]) };
     }
-    return held;
+    return held.start;
   });
+}
+
+export function snapshotRoutes(app: Api, context: Context, live: Live, publicUrl: PublicUrl): void {
+  const currentStart = sharedStart(context);
 
   app.get(
     '/day/snapshot',
     call('staff', 'Read the open day as it stands', { response: { 200: Snapshot } }),
     async (request, reply) => {
-      const json = await current();
+      const start = await currentStart();
       const own = { now: isoTime(context.clock.now()), public_url: publicUrl(request) };
-      const gzip = Readable.from(json.gzipWith(own));
+      const gzip = Readable.from(gzipWithEnding(start, `],${inside(own)}}`));
       const takesGzip = negotiate(request.headers['accept-encoding'] ?? '', ['gzip']) !== null;
       if (takesGzip) reply.header('content-encoding', 'gzip').header('vary', 'accept-encoding');
       return (reply as FastifyReply)

@@ -1,47 +1,64 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
-
-import { NO_TOTALS, withOrderCounted, type Order, type Snapshot } from '@kitchen/core';
+import { NO_TOTALS, totalsOf, type Order, type Totals } from '@kitchen/core';
 
 import { readTogether } from '../db/database';
+import type { Db } from '../db/tables';
 import { listDayItems } from '../repositories/day-items';
 import { findOpenDay } from '../repositories/days';
 import { theKitchen } from '../repositories/kitchen';
-import { lastOrderNumber, listOrders } from '../repositories/order-reads';
+import { listOrderPages, listOrders } from '../repositories/order-reads';
 import { listStations } from '../repositories/stations';
 import { lastSeq } from '../repositories/write-lock';
 import type { Context } from './context';
 
-const ORDERS_A_PAGE = 200;
+export const ORDERS_A_PAGE = 300;
 
 export const currentSeq = ({ db }: Context) => lastSeq(db);
 
-/**
- * One consistent read of all that every caller's snapshot shares. The orders are handed over a
- * page at a time, so a long day neither fills the memory nor keeps a new order waiting.
- */
-export function readDayState(
-  { longReads }: Context,
-  onOrders: (orders: Order[]) => void,
-): Promise<Omit<Snapshot, 'now' | 'public_url' | 'orders'>> {
-  return readTogether(longReads, async (db) => {
-    const seq = await lastSeq(db);
-    const kitchen = await theKitchen(db);
-    const stations = await listStations(db);
-    const day = await findOpenDay(db);
-    if (!day) return { seq, kitchen, stations, day: null, items: [], totals: NO_TOTALS };
+const added = (a: Totals, b: Totals): Totals => ({
+  orders: a.orders + b.orders,
+  paid_cents: a.paid_cents + b.paid_cents,
+  owed_cents: a.owed_cents + b.owed_cents,
+});
 
-    let totals = NO_TOTALS;
-    const count = await lastOrderNumber(db, day.id);
-    for (let first = 1; first <= count; first += ORDERS_A_PAGE) {
-      if (first > 1) await nextTurn();
-      const orders = await listOrders(db, {
-        dayId: day.id,
-        first,
-        last: first + ORDERS_A_PAGE - 1,
-      });
-      for (const order of orders) totals = withOrderCounted(totals, order, 1);
-      onOrders(orders);
+/**
+ * Makes consistent reads of all that every caller's snapshot shares. Orders are read and packed a
+ * page at a time, and only pages that have changed since the last read: most of a day never does.
+ */
+export function dayReader<Packed>(
+  { longReads }: Context,
+  pack: (orders: Order[]) => Promise<Packed>,
+) {
+  let held = new Map<string, { packed: Packed; totals: Totals }>();
+
+  async function readPages(db: Db, dayId: string | undefined) {
+    const pages: typeof held = new Map();
+    const listed = dayId ? await listOrderPages(db, dayId, ORDERS_A_PAGE) : [];
+    for (const { versions, ...range } of listed) {
+      const key = `${dayId} ${range.first} ${versions}`;
+      let page = held.get(key);
+      if (!page) {
+        const orders = await listOrders(db, range);
+        page = { packed: await pack(orders), totals: totalsOf(orders) };
+      }
+      pages.set(key, page);
     }
-    return { seq, kitchen, stations, day, items: await listDayItems(db, day.id), totals };
-  });
+    held = pages;
+    return [...pages.values()];
+  }
+
+  return () =>
+    readTogether(longReads, async (db) => {
+      const seq = await lastSeq(db);
+      const day = (await findOpenDay(db)) ?? null;
+      const pages = await readPages(db, day?.id);
+      return {
+        orderPages: pages.map(({ packed }) => packed),
+        seq,
+        kitchen: await theKitchen(db),
+        stations: await listStations(db),
+        day,
+        items: day ? await listDayItems(db, day.id) : [],
+        totals: pages.map(({ totals }) => totals).reduce(added, NO_TOTALS),
+      };
+    });
 }
