@@ -6,6 +6,7 @@ import { openKitchen, staffDevice } from './support/kitchen';
 import {
   button,
   byId,
+  goTo,
   PHONE,
   scanQr,
   sees,
@@ -245,4 +246,23 @@ test('changing or cancelling a Paid order says what to collect or refund, and sp
   const back = (await button(page, 'Back').boundingBox())!;
   await page.mouse.click(back.x + 20, back.y + 20);
   expect(await quantity(page, 'Chai').inputValue()).toBe('1');
+});
+
+test('an edit that has not been saved asks before any way out', async () => {
+  const kitchen = await openKitchen();
+  await kitchen.place({ Dal: 1 });
+  const page = await staffDevice(kitchen.url, kitchen.admin, TABLET);
+  await goTo(page, 'Counter');
+  await button(page, 'Orders').click();
+  await byId(page, 'order-1').click();
+  await button(page, 'Edit').click();
+  await button(page, 'One more Dal').click();
+
+  await page.evaluate('history.back()');
+  await button(page, 'Keep editing').click();
+  expect(await quantity(page, 'Dal').inputValue()).toBe('2');
+  await goTo(page, 'Pickup');
+  await button(page, 'Discard changes').click();
+  await sees(page, '1 open order');
+  expect(await kitchen.left('Dal')).toBe(9);
 });
