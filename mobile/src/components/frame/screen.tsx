@@ -1,4 +1,4 @@
-import { router, useIsFocused, type Href } from 'expo-router';
+import { useIsFocused, type Href } from 'expo-router';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
@@ -6,6 +6,7 @@ import { IconButton } from '@/components/button';
 import { Icon } from '@/components/icon';
 import { Text } from '@/components/text';
 import { useConnection } from '@/hooks/use-day';
+import { goBack } from '@/hooks/use-exit';
 import { useLayout } from '@/hooks/use-layout';
 import { colors, heights, space, tones, widths, type Lettering } from '@/theme/tokens';
 
@@ -57,7 +58,7 @@ export interface ScreenProps {
   title: string;
   titleKind?: Lettering;
   summary?: ReactNode;
-  /** Where the back arrow leads, or what it does. */
+  /** Where the back arrow leads when no screen came before, or what it does. */
   back?: Href | (() => void);
   actions?: ReactNode;
   /** A second pane leaves the banner to the first. */
@@ -87,7 +88,7 @@ export function Screen({
           <IconButton
             icon="chevron-back"
             spoken="Back"
-            onPress={typeof back === 'function' ? back : () => router.dismissTo(back)}
+            onPress={typeof back === 'function' ? back : () => goBack(back)}
           />
         )}
         <Text

@@ -50,7 +50,7 @@ const Undo = memo(function Undo({ handOver }: { handOver: HandOver }) {
 });
 
 /** Its row is always there, so an Undo never covers or pushes a Hand over button. */
-export function UndoBar() {
+export const UndoBar = memo(function UndoBar() {
   const slots = useUndoSlots();
   const { gutter, rail } = useLayout();
   return (
@@ -67,7 +67,7 @@ export function UndoBar() {
       )}
     </View>
   );
-}
+});
 
 const ROW = heights.mainAction + space[8];
 

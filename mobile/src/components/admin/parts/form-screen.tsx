@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Confirm } from '@/components/confirm';
 import { Screen, type ScreenProps } from '@/components/frame/screen';
 import { Placard } from '@/components/placard';
-import { goBack, type Exit } from '@/hooks/use-exit';
+import type { Exit } from '@/hooks/use-exit';
 import type { Read } from '@/hooks/use-read';
 import { space } from '@/theme/tokens';
 
@@ -40,7 +40,7 @@ interface Place {
 /** Stands in for a form whose subject is gone, as after an old link or a closed day. */
 export function NothingToEdit({ title, home, why }: Place & { why: string }) {
   return (
-    <Screen title={title} back={() => goBack(home)}>
+    <Screen title={title} back={home}>
       <Placard icon="search-outline" title={why} detail="Go back to see the list as it is now." />
     </Screen>
   );
@@ -56,7 +56,7 @@ interface ReadProps<Data> extends Place {
 export function AfterRead<Data>({ title, home, read, what, children }: ReadProps<Data>) {
   if (read.data !== undefined) return children(read.data);
   return (
-    <Screen title={title} back={() => goBack(home)}>
+    <Screen title={title} back={home}>
       <Loaded read={read} what={what}>
         {children}
       </Loaded>

@@ -8,7 +8,6 @@ import { Icon } from '@/components/icon';
 import { Tappable } from '@/components/tappable';
 import { Text } from '@/components/text';
 import { useDay } from '@/hooks/use-day';
-import { goBack } from '@/hooks/use-exit';
 import { useLayout } from '@/hooks/use-layout';
 import { useDays } from '@/hooks/use-read';
 import { dateInWords } from '@/lib/clock-time';
@@ -66,7 +65,7 @@ export function DayPicker({ dayId, days }: { dayId: string; days: Day[] }) {
 export function DaysScreen() {
   const timeZone = useDay(({ kitchen }) => kitchen.time_zone);
   return (
-    <Screen title="Choose a day" summary="Newest first" back={() => goBack('/admin/reports')}>
+    <Screen title="Choose a day" summary="Newest first" back="/admin/reports">
       <Loaded read={useDays()} what="the days">
         {(days) => (
           <GroupedList
