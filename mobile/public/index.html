@@ -86,7 +86,8 @@
       [data-touchable]:not([aria-disabled]) {
         cursor: pointer;
       }
-      [data-touchable]:not([aria-disabled]):active {
+      [data-touchable]:not([aria-disabled]):active,
+      [data-pressed]:not([aria-disabled]) {
         background-image: linear-gradient(var(--pressed), var(--pressed));
       }
       /* The toast library turns pointer events back on inside its layer. */

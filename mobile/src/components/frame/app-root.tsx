@@ -6,23 +6,16 @@ import { KeyboardAvoidingView, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { PaperProvider } from 'react-native-paper';
 
-import { Icon } from '@/components/icon';
+import { useQuickTaps } from '@/hooks/use-quick-taps';
 import { useWake } from '@/hooks/use-wake';
 import { device } from '@/stores/this-device';
 import { fontFiles } from '@/theme/font-files';
-import type { IconName } from '@/theme/icon-names';
 import { paperTheme } from '@/theme/paper';
 import { colors } from '@/theme/tokens';
 
 import { Toasts } from './toasts';
 
 void preventAutoHideAsync();
-
-const paperSettings = {
-  icon: ({ name, color, size }: { name: string; color?: string; size: number }) => (
-    <Icon name={name as IconName} color={color} size={size} />
-  ),
-};
 
 /** What every screen needs around it. The splash stays until the fonts and the session are read. */
 export function AppRoot({ children }: PropsWithChildren) {
@@ -38,11 +31,12 @@ export function AppRoot({ children }: PropsWithChildren) {
     if (ready) hide();
   }, [ready]);
   useWake(device.day.refresh, device.day.networkLost);
+  useQuickTaps();
 
   return (
     <GestureHandlerRootView style={styles.page}>
       <StatusBar style="dark" />
-      <PaperProvider theme={paperTheme} settings={paperSettings}>
+      <PaperProvider theme={paperTheme}>
         <KeyboardAvoidingView behavior="padding" style={styles.page}>
           {ready && children}
         </KeyboardAvoidingView>
