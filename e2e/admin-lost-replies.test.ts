@@ -122,6 +122,19 @@ test('a price or PIN corrected after a lost reply changes the row that was saved
   expect(await added('/staff')).toMatchObject([{ id }]);
 });
 
+test('a second Save, minutes after a lost reply, leaves the new person signed in', async () => {
+  const { kitchen, wifi, page } = await adminOnBadWifi();
+  await startManjit(page);
+  wifi.spoilNext('POST /staff', 'lose reply');
+  await tap(page, 'Save');
+  await sees(page, NO_REPLY);
+  const manjit = await signIn(kitchen.url, { name: 'Manjit', pin: '1111' });
+  kitchen.server.clock.advance(120_000);
+  await tap(page, 'Save');
+  await byId(page, 'person-Manjit').waitFor();
+  expect(await ok(manjit.get('/auth/me'))).toMatchObject({ name: 'Manjit' });
+});
+
 test('another name after a lost reply is explained and kept, and takes one more tap', async () => {
   const { wifi, page, added } = await adminOnBadWifi();
   await tap(page, 'Add a station');

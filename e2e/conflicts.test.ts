@@ -92,3 +92,33 @@ test('an order overtaken by Close day says so, and its cart does not reach the n
   await kitchen.openDay();
   await sees(byId(page, 'cart'), '0 · ₹0');
 });
+
+test('leaving an edit whose Save has no answer yet does not promise that nothing changed', async () => {
+  const { kitchen, order, wifi, page } = await lookingAtOrder('counter');
+  await button(page, 'Edit').click();
+  await tapItems(page, 'Dal');
+  const call = wifi.holdNext(order.id);
+  await byId(page, 'submit-order').click();
+  await call.held;
+  await button(page, 'Back').click();
+  await sees(page, 'Your Save may still go through');
+  await button(page, 'Leave').click();
+  call.release();
+  await sees(page, '1 × Dal');
+  expect(await kitchen.left('Dal')).toBe(9);
+});
+
+test('an editor left open into the next day gives way to Orders, one step from the Counter', async () => {
+  const { kitchen, page } = await lookingAtOrder('counter');
+  await button(page, 'Edit').click();
+  await sees(page, 'Edit #1');
+  await ok(kitchen.admin.post('/day/close'));
+  await sees(page, 'No day is open');
+  await kitchen.openDay();
+  await sees(page, 'No orders yet');
+  await button(page, 'Back').click();
+  await expect.poll(() => byId(page, 'item-Dal').count()).toBe(1);
+
+  await page.goto(`${page.url()}/edit`);
+  await sees(page, 'No orders yet');
+});

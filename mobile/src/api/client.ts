@@ -21,6 +21,11 @@ export function refusalIn(error: unknown, code?: RefusalCode): Refusal | undefin
   return code === undefined || error.refusal.code === code ? error.refusal : undefined;
 }
 
+/** Whether a write that failed this way could have been saved all the same. */
+export function leavesDoubt(error: unknown): boolean {
+  return (refusalIn(error)?.code ?? 'internal') === 'internal';
+}
+
 export interface ClientOptions {
   serverUrl: string;
   token: () => string | undefined;

@@ -12,7 +12,7 @@ interface Props {
 
 /** Always beside words or inside a named control, so screen readers skip it. */
 export function Icon({ name, color = colors.actionText, size = 22 }: Props) {
-  // The font is loaded before any screen, which spares Ionicons' own check for each icon.
+  // The splash waits for the font, which spares Ionicons' own check for each icon.
   return (
     <Text aria-hidden allowFontScaling={false} style={[styles.icon, { color, fontSize: size }]}>
       {String.fromCodePoint(Number(Ionicons.glyphMap[name]))}

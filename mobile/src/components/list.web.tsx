@@ -12,7 +12,8 @@ import type { ListProps } from './list-props';
  */
 export function List<Row>({ ref, rows, keyOf, draw, columns = 1, ...props }: ListProps<Row>) {
   const scroller = useRef<HTMLDivElement>(null);
-  const [heightAbove, setHeightAbove] = useState(0);
+  const [measuredAbove, setMeasuredAbove] = useState(0);
+  const heightAbove = props.above ? measuredAbove : 0;
   // eslint-disable-next-line react-hooks/incompatible-library -- nothing here is memoised on it
   const lines = useVirtualizer({
     count: Math.ceil(rows.length / columns),
@@ -38,7 +39,7 @@ export function List<Row>({ ref, rows, keyOf, draw, columns = 1, ...props }: Lis
       style={{ padding: `0 ${props.inset}px ${space[8]}px` }}
     >
       {props.above && (
-        <View onLayout={({ nativeEvent }) => setHeightAbove(nativeEvent.layout.height)}>
+        <View onLayout={({ nativeEvent }) => setMeasuredAbove(nativeEvent.layout.height)}>
           {props.above}
         </View>
       )}

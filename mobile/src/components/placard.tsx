@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
+import { ActivityIndicator, ScrollView, StyleSheet, View } from 'react-native';
 
 import type { IconName } from '@/theme/icon-names';
 import { colors, corners, space } from '@/theme/tokens';
@@ -37,7 +36,7 @@ export function Placard({ icon, title, detail, children }: Props) {
 export function Loading({ what }: { what: string }) {
   return (
     <View style={styles.placard}>
-      <ActivityIndicator size="large" aria-label={what} />
+      <ActivityIndicator size="large" color={colors.action} aria-label={what} />
       <Text color={colors.secondary}>{what}</Text>
     </View>
   );

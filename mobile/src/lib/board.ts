@@ -7,7 +7,7 @@ import {
   type Snapshot,
 } from '@kitchen/core';
 
-import { orderById } from './lookup';
+import { openOrders, orderById } from './lookup';
 
 const WAITING_FROM_MINUTES = 5;
 const LATE_FROM_MINUTES = 10;
@@ -23,8 +23,8 @@ export function isToServe(order: Order, stationId: string): boolean {
 }
 
 /** A station's cards, oldest first. One whose part is collected stays while its order is open. */
-export function boardOrders(orders: readonly Order[], stationId: string): Order[] {
-  return orders.filter((order) => isOpen(order) && partAt(order, stationId));
+export function boardOrders(snapshot: Snapshot, stationId: string): Order[] {
+  return openOrders(snapshot).filter((order) => partAt(order, stationId));
 }
 
 export function urgency(minutes: number, served: boolean): Urgency {

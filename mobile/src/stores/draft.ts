@@ -3,7 +3,7 @@ import { createJSONStorage, persist, type StateStorage } from 'zustand/middlewar
 import { createStore } from 'zustand/vanilla';
 
 import type { Api } from '@/api';
-import { refusalIn } from '@/api/client';
+import { leavesDoubt, refusalIn } from '@/api/client';
 import { contentsOf, EMPTY_CART, sameContents, type Contents } from '@/lib/cart';
 import { orderById } from '@/lib/lookup';
 
@@ -102,8 +102,7 @@ export function createDraft(api: Api, day: LiveDay, storage: StateStorage, newId
     await store.setState({ orderId: id, sending: true, unanswered });
     if (!stillOurs()) return;
     const call = api.orders.place({ id, ...contents }).catch((error: unknown) => {
-      const refusal = refusalIn(error);
-      if (refusal && refusal.code !== 'internal' && stillOurs()) {
+      if (!leavesDoubt(error) && stillOurs()) {
         store.setState({ unanswered: draft.unanswered });
         cart.clampAfter(error);
       }

@@ -2,7 +2,7 @@ import { refusalToChange, type Order } from '@kitchen/core';
 import { createStore } from 'zustand/vanilla';
 
 import type { Api } from '@/api';
-import { refusalIn, Refused } from '@/api/client';
+import { leavesDoubt, refusalIn, Refused } from '@/api/client';
 import { contentsOf, EMPTY_CART, sameContents, type Contents } from '@/lib/cart';
 
 import { cartControls, type CartState } from './cart';
@@ -11,9 +11,11 @@ import type { LiveDay } from './day';
 interface Edit extends CartState {
   /** The order as it stood when the editor opened. Its version is the one that is sent. */
   opened: Order | null;
+  /** A Save is on its way, or got no clear answer. */
+  inDoubt: boolean;
 }
 
-const NO_EDIT: Edit = { ...EMPTY_CART, held: [], sending: false, opened: null };
+const NO_EDIT: Edit = { ...EMPTY_CART, held: [], sending: false, opened: null, inDoubt: false };
 
 /** An order being edited. It has a cart of its own, so the next customer's draft is left alone. */
 export function createEdit(api: Api, day: LiveDay) {
@@ -38,12 +40,14 @@ export function createEdit(api: Api, day: LiveDay) {
     // By the time of the answer, the editor may hold another order or nobody may be signed in.
     const stillOpen = () => store.getState().opened === opened;
 
-    store.setState({ sending: true });
+    const { inDoubt } = store.getState();
+    store.setState({ sending: true, inDoubt: true });
     try {
       const call = api.orders.update(opened.id, { version: opened.version, ...contents });
       return await day.changing(opened.id, call, isSaved);
     } catch (error) {
       if (stillOpen()) {
+        if (!leavesDoubt(error)) store.setState({ inDoubt });
         const current = refusalIn(error, 'version_conflict')?.order;
         if (current) open(current);
         cart.clampAfter(error);

@@ -15,7 +15,6 @@ import { useKeepAwake } from '@/hooks/use-keep-awake';
 import { useLayout } from '@/hooks/use-layout';
 import { useWithdrawals } from '@/hooks/use-withdrawals';
 import { boardOrders, isToServe } from '@/lib/board';
-import { openOrders } from '@/lib/lookup';
 import { device } from '@/stores/this-device';
 import { space } from '@/theme/tokens';
 
@@ -71,7 +70,7 @@ export function Board({ station }: { station: Station }) {
   useKeepAwake();
   const { rail, gutter } = useLayout();
   const hideServed = useStore(device.board, (choices) => choices.hideServed);
-  const open = useDay(useShallow((snapshot) => boardOrders(openOrders(snapshot), station.id)));
+  const open = useDay(useShallow((snapshot) => boardOrders(snapshot, station.id)));
   const shown = useMemo(
     () => (hideServed ? open.filter((order) => isToServe(order, station.id)) : open),
     [open, hideServed, station.id],
@@ -95,6 +94,7 @@ export function Board({ station }: { station: Station }) {
       title={station.name}
       summary={counted(open.length, 'open order') + rest}
       back={rail ? undefined : changeStation}
+      backSpoken="Change station"
       actions={buttons}
     >
       <View style={[styles.above, { paddingHorizontal: gutter }]}>

@@ -1,4 +1,5 @@
-import { useEffect, useMemo, useState, type ReactNode } from 'react';
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useEffect, useMemo, useState, type ReactNode } from 'react';
 import { Animated, BackHandler, Platform, Pressable, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
@@ -52,11 +53,14 @@ function Sheet({ top, children, onClose }: Props) {
 /** Rises over the grid on a phone, and leaves the total and Submit in reach below it. */
 export function CartSheet(props: Props) {
   const { onClose } = props;
-  useEffect(() => {
-    if (Platform.OS !== 'android') return;
-    const back = BackHandler.addEventListener('hardwareBackPress', () => (onClose(), true));
-    return () => back.remove();
-  }, [onClose]);
+  // Under another screen, Back belongs to that screen.
+  useFocusEffect(
+    useCallback(() => {
+      if (Platform.OS !== 'android') return;
+      const back = BackHandler.addEventListener('hardwareBackPress', () => (onClose(), true));
+      return () => back.remove();
+    }, [onClose]),
+  );
 
   return (
     <View style={styles.over}>

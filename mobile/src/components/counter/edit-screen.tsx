@@ -1,5 +1,5 @@
 import { refusalToChange, type Order } from '@kitchen/core';
-import { Redirect } from 'expo-router';
+import { router, useFocusEffect } from 'expo-router';
 import { useStore } from 'zustand';
 
 import { Confirm } from '@/components/confirm';
@@ -35,6 +35,7 @@ async function save(opened: Order, leave: () => void) {
 
 function Editor({ opened }: { opened: Order }) {
   const changed = useStore(edit.store, (cart) => !sameContents(contentsOf(cart), opened));
+  const inDoubt = useStore(edit.store, (state) => state.inDoubt);
   const exit = useExit('/counter/orders', changed);
   return (
     <>
@@ -48,9 +49,13 @@ function Editor({ opened }: { opened: Order }) {
       />
       {exit.discard && (
         <Confirm
-          title="Leave without saving?"
-          detail={`#${opened.number} will stay as it was.`}
-          yes={{ label: 'Discard changes', onPress: exit.discard }}
+          title={inDoubt ? 'Leave without an answer?' : 'Leave without saving?'}
+          detail={
+            inDoubt
+              ? `Your Save may still go through. Check #${opened.number} afterwards.`
+              : `#${opened.number} will stay as it was.`
+          }
+          yes={{ label: inDoubt ? 'Leave' : 'Discard changes', onPress: exit.discard }}
           no="Keep editing"
           onDismiss={exit.stay}
         />
@@ -59,8 +64,16 @@ function Editor({ opened }: { opened: Order }) {
   );
 }
 
+const toOrders = () => router.dismissTo('/counter/orders');
+
+/** A redirect would leave the order's own screen beneath, with no order to show. */
+function NothingToEdit() {
+  useFocusEffect(toOrders);
+  return null;
+}
+
 export function EditScreen() {
   const opened = useStore(edit.store, (state) => state.opened);
   const isToday = useDay(({ day }) => day?.id === opened?.day_id);
-  return opened && isToday ? <Editor opened={opened} /> : <Redirect href="/counter/orders" />;
+  return opened && isToday ? <Editor opened={opened} /> : <NothingToEdit />;
 }

@@ -60,6 +60,7 @@ export interface ScreenProps {
   summary?: ReactNode;
   /** Where the back arrow leads when no screen came before, or what it does. */
   back?: Href | (() => void);
+  backSpoken?: string;
   actions?: ReactNode;
   /** A second pane leaves the banner to the first. */
   besideAnother?: boolean;
@@ -71,6 +72,7 @@ export function Screen({
   titleKind = 'title',
   summary,
   back,
+  backSpoken = 'Back',
   actions,
   besideAnother,
   children,
@@ -87,7 +89,7 @@ export function Screen({
         {back && (
           <IconButton
             icon="chevron-back"
-            spoken="Back"
+            spoken={backSpoken}
             onPress={typeof back === 'function' ? back : () => goBack(back)}
           />
         )}
