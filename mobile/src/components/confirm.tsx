@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { Modal, ScrollView, StyleSheet, View } from 'react-native';
-import { Surface } from 'react-native-paper';
 
 import { colors, corners, space } from '@/theme/tokens';
 
@@ -25,13 +24,13 @@ export function Question({ title, detail, onDismiss, children }: QuestionProps) 
       supportedOrientations={['portrait', 'landscape']}
     >
       <ScrollView style={styles.scrim} contentContainerStyle={styles.centre}>
-        <Surface elevation={0} style={styles.box}>
+        <View style={styles.box}>
           <Text kind="title" role="heading">
             {title}
           </Text>
           <Text color={colors.body}>{detail}</Text>
           <View style={styles.answers}>{children}</View>
-        </Surface>
+        </View>
       </ScrollView>
     </Modal>
   );

@@ -15,7 +15,7 @@ export function byId<Row extends { id: string }>(
 const stillOpen = new WeakMap<object, Order[]>();
 
 /** Oldest first. The day is searched once for each change, however many screens ask. */
-export function openOrders({ orders }: Snapshot): Order[] {
+export function openOrders({ orders }: { orders: readonly Order[] }): Order[] {
   const open = stillOpen.get(orders) ?? orders.filter(isOpen);
   stillOpen.set(orders, open);
   return open;

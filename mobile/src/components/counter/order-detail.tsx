@@ -64,7 +64,7 @@ function PaymentButton({ order }: { order: Order }) {
   );
 }
 
-function Actions({ order }: { order: Order }) {
+function CancelButton({ order }: { order: Order }) {
   const live = useIsLive();
   const [cancelling, setCancelling] = useState<Order>();
   const askToCancel = () => {
@@ -72,6 +72,16 @@ function Actions({ order }: { order: Order }) {
     if (refusal) tell('bad', refusal.message);
     else setCancelling(order);
   };
+  return (
+    <>
+      <Button look="quiet" label="Cancel order" disabled={!live} onPress={askToCancel} />
+      {cancelling && <CancelQuestion order={cancelling} onDone={() => setCancelling(undefined)} />}
+    </>
+  );
+}
+
+function Actions({ order }: { order: Order }) {
+  const live = useIsLive();
   return (
     <>
       {order.status !== 'cancelled' && <PaymentButton order={order} />}
@@ -90,8 +100,7 @@ function Actions({ order }: { order: Order }) {
           style={styles.half}
         />
       </View>
-      <Button look="quiet" label="Cancel order" disabled={!live} onPress={askToCancel} />
-      {cancelling && <CancelQuestion order={cancelling} onDone={() => setCancelling(undefined)} />}
+      <CancelButton order={order} />
     </>
   );
 }

@@ -1,11 +1,10 @@
-import { owedCents, searchOrders } from '@kitchen/core';
+import { owedCents, searchOrders, type Order } from '@kitchen/core';
 import { router } from 'expo-router';
-import { memo, useMemo, useState } from 'react';
+import { memo, useCallback, useState } from 'react';
 
 import { Choice } from '@/components/choice';
 import { OrderFinder } from '@/components/order/order-finder';
 import { Placard } from '@/components/placard';
-import { useDay } from '@/hooks/use-day';
 
 import { DayTotals } from './day-totals';
 import { OrderDetail } from './order-detail';
@@ -34,24 +33,31 @@ function NoneFound({ typed, onlyOwed }: { typed: string; onlyOwed: boolean }) {
   );
 }
 
-function beside(orderId: string | null) {
-  if (orderId) return <OrderDetail orderId={orderId} />;
-  const detail = 'Then mark it paid, edit it, cancel it or show its QR.';
-  return <Placard icon="receipt-outline" title="Pick an order" detail={detail} />;
-}
+const NONE_PICKED = (
+  <Placard
+    icon="receipt-outline"
+    title="Pick an order"
+    detail="Then mark it paid, edit it, cancel it or show its QR."
+  />
+);
+
+const beside = (orderId: string | null) =>
+  orderId ? <OrderDetail orderId={orderId} /> : NONE_PICKED;
 
 const goTo = (orderId: string) => router.navigate(`/counter/orders/${orderId}`);
 const SCREEN = { title: 'Orders', summary: <DayTotals />, back: '/counter' } as const;
 
 export const OrdersScreen = memo(function OrdersScreen() {
-  const orders = useDay((snapshot) => snapshot.orders);
   const [typed, setTyped] = useState('');
   const [filter, setFilter] = useState<keyof typeof FILTERS>('all');
 
-  const found = useMemo(() => {
-    const listed = orders.filter((order) => filter === 'all' || owedCents(order) > 0);
-    return searchOrders(listed.reverse(), typed);
-  }, [orders, filter, typed]);
+  const find = useCallback(
+    (orders: readonly Order[]) => {
+      const listed = orders.filter((order) => filter === 'all' || owedCents(order) > 0);
+      return searchOrders(listed.reverse(), typed);
+    },
+    [filter, typed],
+  );
 
   return (
     <OrderFinder
@@ -63,7 +69,7 @@ export const OrdersScreen = memo(function OrdersScreen() {
       filter={
         <Choice spoken="Orders to show" options={FILTERS} value={filter} onChange={setFilter} />
       }
-      orders={found}
+      find={find}
       whenEmpty={<NoneFound typed={typed} onlyOwed={filter === 'owed'} />}
       beside={beside}
       goTo={goTo}

@@ -3,6 +3,7 @@ import {
   useCallback,
   useDeferredValue,
   useEffect,
+  useMemo,
   useRef,
   useState,
   type ReactElement,
@@ -15,11 +16,14 @@ import { SearchBox } from '@/components/bare-field';
 import { Screen, type ScreenProps } from '@/components/frame/screen';
 import { half, TwoPanes } from '@/components/frame/two-panes';
 import { List } from '@/components/list';
-import { rowId, type ListHandle } from '@/components/list-props';
+import { rowId, type ListHandle, type ListProps } from '@/components/list-props';
+import { currentSnapshot, useDay } from '@/hooks/use-day';
 import { useLayout } from '@/hooks/use-layout';
 import { space } from '@/theme/tokens';
 
 import { OrderRow } from './order-row';
+
+type Find = (orders: readonly Order[]) => readonly Order[];
 
 interface Props {
   screen: Omit<ScreenProps, 'children'>;
@@ -28,7 +32,8 @@ interface Props {
   typed: string;
   onType: (typed: string) => void;
   filter?: ReactNode;
-  orders: readonly Order[];
+  /** Picks the rows from the day's orders. */
+  find: Find;
   whenEmpty: ReactElement;
   /** On a tablet: what is beside the list, before and after an order is picked. */
   beside: (orderId: string | null) => ReactNode;
@@ -36,13 +41,20 @@ interface Props {
   goTo: (orderId: string) => void;
 }
 
+/** Only this follows the day, so that an event does not redraw the screen around it. */
+function Found({ find, ...list }: { find: Find } & Omit<ListProps<Order>, 'rows' | 'keyOf'>) {
+  const orders = useDay((snapshot) => snapshot.orders);
+  // What was typed or tapped shows first, and the rows follow.
+  const findLater = useDeferredValue(find);
+  const rows = useMemo(() => findLater(orders), [findLater, orders]);
+  return <List rows={rows} keyOf={rowId} {...list} />;
+}
+
 /** A search box above the orders that it finds. Enter opens the first. */
-export function OrderFinder({ orders, typed, goTo, ...props }: Props) {
+export function OrderFinder({ find, typed, goTo, ...props }: Props) {
   const { gutter, twoPanes } = useLayout();
   const [pickedId, setPickedId] = useState<string | null>(null);
   const open = twoPanes ? setPickedId : goTo;
-  // What was typed or tapped shows first, and the rows follow.
-  const rows = useDeferredValue(orders);
   const list = useRef<ListHandle>(null);
   // The best match is first, however far down the list had been scrolled.
   useEffect(() => list.current?.showTop(), [typed]);
@@ -54,6 +66,11 @@ export function OrderFinder({ orders, typed, goTo, ...props }: Props) {
     [twoPanes, pickedId, open],
   );
 
+  function openFirst() {
+    const [first] = find(currentSnapshot().orders);
+    if (typed !== '' && first) open(first.id);
+  }
+
   return (
     <TwoPanes beside={props.beside(pickedId)} besideWidth={half}>
       <Screen {...props.screen}>
@@ -63,15 +80,14 @@ export function OrderFinder({ orders, typed, goTo, ...props }: Props) {
             inputMode={props.inputMode}
             value={typed}
             onChangeText={props.onType}
-            onSubmitEditing={() => typed !== '' && orders[0] && open(orders[0].id)}
+            onSubmitEditing={openFirst}
           />
           {props.filter}
         </View>
         <AfterFirstFrame>
-          <List
+          <Found
             ref={list}
-            rows={rows}
-            keyOf={rowId}
+            find={find}
             draw={draw}
             rowHeight={74}
             inset={gutter - space[8]}

@@ -1,6 +1,6 @@
 import type { Order } from '@kitchen/core';
 import type { Href } from 'expo-router';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 
 import { Column } from '@/components/frame/screen';
 import { OneOrder } from '@/components/order/one-order';
@@ -23,10 +23,16 @@ function Parts({ order }: { order: Order }) {
   );
 }
 
-export function HandOverDetail({ orderId, back }: { orderId: string; back?: Href }) {
+export const HandOverDetail = memo(function HandOverDetail({
+  orderId,
+  back,
+}: {
+  orderId: string;
+  back?: Href;
+}) {
   return (
     <OneOrder orderId={orderId} back={back}>
       {(order) => <Parts key={order.id} order={order} />}
     </OneOrder>
   );
-}
+});

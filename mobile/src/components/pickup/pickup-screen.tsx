@@ -1,6 +1,6 @@
-import { counted, isOpen, searchOrders, typedOrderNumber } from '@kitchen/core';
+import { counted, isOpen, searchOrders, typedOrderNumber, type Order } from '@kitchen/core';
 import { router } from 'expo-router';
-import { memo, startTransition, useCallback, useMemo, useState } from 'react';
+import { memo, startTransition, useCallback, useState } from 'react';
 
 import { OrderFinder } from '@/components/order/order-finder';
 import { Placard } from '@/components/placard';
@@ -35,25 +35,31 @@ function OpenCount() {
   return `${counted(open, 'open order')}, oldest first`;
 }
 
-function beside(orderId: string | null) {
-  if (orderId) return <HandOverDetail orderId={orderId} />;
-  const detail = "Ask for the customer's number, then hand over each part.";
-  return <Placard icon="bag-check-outline" title="Pick an order" detail={detail} />;
-}
+const NONE_PICKED = (
+  <Placard
+    icon="bag-check-outline"
+    title="Pick an order"
+    detail="Ask for the customer's number, then hand over each part."
+  />
+);
+
+const beside = (orderId: string | null) =>
+  orderId ? <HandOverDetail orderId={orderId} /> : NONE_PICKED;
 
 const SCREEN = { title: 'Pickup', summary: <OpenCount /> };
 
 export const PickupScreen = memo(function PickupScreen() {
   const [typed, setTyped] = useState('');
-  const number = typedOrderNumber(typed);
-  const open = useDay(openOrders);
-  // A finished or cancelled order is listed when asked for by number, and says what it is.
-  const ended = useDay(({ orders }) =>
-    number === null ? undefined : orders.find((order) => order.number === number && !isOpen(order)),
-  );
-  const found = useMemo(
-    () => searchOrders(ended ? [ended, ...open] : open, typed),
-    [ended, open, typed],
+  const find = useCallback(
+    (orders: readonly Order[]) => {
+      const number = typedOrderNumber(typed);
+      const open = openOrders({ orders });
+      // A finished or cancelled order is listed when asked for by number, and says what it is.
+      const asked =
+        number === null ? undefined : orders.findLast((order) => order.number === number);
+      return searchOrders(asked && !isOpen(asked) ? [asked, ...open] : open, typed);
+    },
+    [typed],
   );
 
   const goTo = useCallback((orderId: string) => {
@@ -69,7 +75,7 @@ export const PickupScreen = memo(function PickupScreen() {
       inputMode="numeric"
       typed={typed}
       onType={setTyped}
-      orders={found}
+      find={find}
       whenEmpty={<NoneFound typed={typed} />}
       beside={beside}
       goTo={goTo}
