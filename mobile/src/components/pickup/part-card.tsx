@@ -49,7 +49,7 @@ export function PartCard({ order, stationId, openedAt }: Props) {
     if (cancelled) return <Stamp tone="bad">Cancelled</Stamp>;
     if (!part) return <Stamp tone="inactive">No longer in this order</Stamp>;
     if (collectedAt)
-      return <Stamp tone="good">{`Collected ${clockTime(collectedAt, timeZone)}`}</Stamp>;
+      return <Stamp tone="good">{`Collected\n${clockTime(collectedAt, timeZone)}`}</Stamp>;
     if (changed) {
       return (
         <Button
