@@ -122,3 +122,14 @@ test('an editor left open into the next day gives way to Orders, one step from t
   await page.goto(`${page.url()}/edit`);
   await sees(page, 'No orders yet');
 });
+
+test('a QR left open into the next day gives way to the Counter, with nothing beneath it', async () => {
+  const { kitchen, page } = await lookingAtOrder('counter');
+  await button(page, 'Show QR').click();
+  await byId(page, 'order-qr').waitFor();
+  await ok(kitchen.admin.post('/day/close'));
+  await sees(page, 'No day is open');
+  await kitchen.openDay();
+  await byId(page, 'item-Dal').waitFor();
+  expect(await page.locator('.screen').count()).toBe(1);
+});

@@ -1,8 +1,8 @@
 import { refusalToChange, type Order } from '@kitchen/core';
-import { router, useFocusEffect } from 'expo-router';
 import { useStore } from 'zustand';
 
 import { Confirm } from '@/components/confirm';
+import { BackTo } from '@/components/frame/back-to';
 import { currentSnapshot, useDay } from '@/hooks/use-day';
 import { useExit } from '@/hooks/use-exit';
 import { contentsOf, sameContents, settlementWords } from '@/lib/cart';
@@ -64,16 +64,8 @@ function Editor({ opened }: { opened: Order }) {
   );
 }
 
-const toOrders = () => router.dismissTo('/counter/orders');
-
-/** A redirect would leave the order's own screen beneath, with no order to show. */
-function NothingToEdit() {
-  useFocusEffect(toOrders);
-  return null;
-}
-
 export function EditScreen() {
   const opened = useStore(edit.store, (state) => state.opened);
   const isToday = useDay(({ day }) => day?.id === opened?.day_id);
-  return opened && isToday ? <Editor opened={opened} /> : <NothingToEdit />;
+  return opened && isToday ? <Editor opened={opened} /> : <BackTo href="/counter/orders" />;
 }

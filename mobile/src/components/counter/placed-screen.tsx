@@ -1,9 +1,10 @@
 import { trackingLink } from '@kitchen/core';
-import { Redirect, router } from 'expo-router';
+import { router } from 'expo-router';
 import { memo } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/button';
+import { BackTo } from '@/components/frame/back-to';
 import { StatusLine } from '@/components/frame/screen';
 import { PaymentPill, StatusPill } from '@/components/pill';
 import { LinkQr } from '@/components/qr';
@@ -23,7 +24,7 @@ export const PlacedScreen = memo(function PlacedScreen({ orderId }: { orderId: s
   const order = useDay((snapshot) => orderById(snapshot, orderId));
   const lines = useDay((snapshot) => linesInWords(snapshot, order?.lines ?? []));
   const publicUrl = useDay(({ public_url }) => public_url);
-  if (!order) return <Redirect href="/counter" />;
+  if (!order) return <BackTo href="/counter" />;
 
   return (
     <View style={styles.screen}>
