@@ -41,9 +41,6 @@ const NONE_PICKED = (
   />
 );
 
-const beside = (orderId: string | null) =>
-  orderId ? <OrderDetail orderId={orderId} /> : NONE_PICKED;
-
 const goTo = (orderId: string) => router.navigate(`/counter/orders/${orderId}`);
 const SCREEN = { title: 'Orders', summary: <DayTotals />, back: '/counter' } as const;
 
@@ -71,7 +68,8 @@ export const OrdersScreen = memo(function OrdersScreen() {
       }
       find={find}
       whenEmpty={<NoneFound typed={typed} onlyOwed={filter === 'owed'} />}
-      beside={beside}
+      nonePicked={NONE_PICKED}
+      Detail={OrderDetail}
       goTo={goTo}
     />
   );

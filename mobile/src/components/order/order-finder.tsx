@@ -6,6 +6,7 @@ import {
   useMemo,
   useRef,
   useState,
+  type ComponentType,
   type ReactElement,
   type ReactNode,
 } from 'react';
@@ -36,7 +37,8 @@ interface Props {
   find: Find;
   whenEmpty: ReactElement;
   /** On a tablet: what is beside the list, before and after an order is picked. */
-  beside: (orderId: string | null) => ReactNode;
+  nonePicked: ReactNode;
+  Detail: ComponentType<{ orderId: string }>;
   /** On a phone: goes to the order's own screen. */
   goTo: (orderId: string) => void;
 }
@@ -51,7 +53,7 @@ function Found({ find, ...list }: { find: Find } & Omit<ListProps<Order>, 'rows'
 }
 
 /** A search box above the orders that it finds. Enter opens the first. */
-export function OrderFinder({ find, typed, goTo, ...props }: Props) {
+export function OrderFinder({ find, typed, goTo, Detail, ...props }: Props) {
   const { gutter, twoPanes } = useLayout();
   const [pickedId, setPickedId] = useState<string | null>(null);
   const open = twoPanes ? setPickedId : goTo;
@@ -67,12 +69,16 @@ export function OrderFinder({ find, typed, goTo, ...props }: Props) {
   );
 
   function openFirst() {
+    if (typed === '') return;
     const [first] = find(currentSnapshot().orders);
-    if (typed !== '' && first) open(first.id);
+    if (first) open(first.id);
   }
 
   return (
-    <TwoPanes beside={props.beside(pickedId)} besideWidth={half}>
+    <TwoPanes
+      beside={pickedId ? <Detail orderId={pickedId} /> : props.nonePicked}
+      besideWidth={half}
+    >
       <Screen {...props.screen}>
         <View style={[styles.search, { paddingHorizontal: gutter }]}>
           <SearchBox

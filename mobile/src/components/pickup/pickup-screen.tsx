@@ -43,9 +43,6 @@ const NONE_PICKED = (
   />
 );
 
-const beside = (orderId: string | null) =>
-  orderId ? <HandOverDetail orderId={orderId} /> : NONE_PICKED;
-
 const SCREEN = { title: 'Pickup', summary: <OpenCount /> };
 
 export const PickupScreen = memo(function PickupScreen() {
@@ -77,7 +74,8 @@ export const PickupScreen = memo(function PickupScreen() {
       onType={setTyped}
       find={find}
       whenEmpty={<NoneFound typed={typed} />}
-      beside={beside}
+      nonePicked={NONE_PICKED}
+      Detail={HandOverDetail}
       goTo={goTo}
     />
   );
