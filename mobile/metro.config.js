@@ -15,7 +15,7 @@ config.transformer.getTransformOptions = async (_entries, { platform }) => ({
 /** What libraries import in case it is wanted, and the app never uses. */
 function isUnused(name, importer, platform) {
   return (
-    // Paper's default icons, a font of 1.3 MB. The app gives it Ionicons.
+    // Paper's default icons, a font of 1.3 MB. The app draws its own.
     name.endsWith('vector-icons/MaterialCommunityIcons') ||
     // zod's messages in other languages.
     (name === '../locales/index.js' && importer.includes(`${path.sep}zod${path.sep}`)) ||
